@@ -1,0 +1,10 @@
+export const MAX_IMPORT_WORDS = 500;
+export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
+export const FREE_IMPORTS_PER_MONTH = 3;
+export const MAX_LIST_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_CARD_TEXT_LENGTH = 600;
+export const MAX_CARD_ITEMS = 12;
+export const MAX_TRANSCRIPT_LENGTH = 200;
+export const ENRICH_BATCH_SIZE = 20;
+export const DAILY_GOAL = { min: 5, max: 100, step: 5, initial: 20 } as const;
