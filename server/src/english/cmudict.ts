@@ -1,0 +1,34 @@
+import { dictionary } from 'cmu-pronouncing-dictionary';
+
+function entry(key: string): string | undefined {
+  // "constructor" is a word, and a property of every object.
+  return Object.hasOwn(dictionary, key) ? dictionary[key]?.replace(/ #.*/, '') : undefined;
+}
+
+/** Each way to say a lower-case word, in ARPAbet, in CMUdict's order. */
+export function arpabetOf(word: string): string[] {
+  const variants: string[] = [];
+  for (let next = entry(word); next !== undefined; next = entry(`${word}(${variants.length})`)) {
+    variants.push(next);
+  }
+  return variants;
+}
+
+let spellingsBySound: Map<string, string[]> | undefined;
+
+/** Builds the index behind `spellingsOf`, which takes long enough that a server does it before it listens. */
+export function indexSounds(): Map<string, string[]> {
+  if (!spellingsBySound) {
+    spellingsBySound = new Map();
+    for (const key in dictionary) {
+      const sound = entry(key) ?? '';
+      const word = key.endsWith(')') ? key.slice(0, key.indexOf('(')) : key;
+      spellingsBySound.set(sound, [...(spellingsBySound.get(sound) ?? []), word]);
+    }
+  }
+  return spellingsBySound;
+}
+
+export function spellingsOf(arpabet: string): string[] {
+  return indexSounds().get(arpabet) ?? [];
+}

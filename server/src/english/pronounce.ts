@@ -1,0 +1,69 @@
+import type { PartOfSpeech } from '@vocab/core/card';
+
+import { arpabetAs } from './heteronyms';
+import type { Ending } from './inflections';
+import { arpabetToIpa } from './ipa';
+import { americanSpelling } from './spelling';
+import { type WordClass, withoutAccents, wordsOf } from './words';
+
+const SPOKEN_AS = new Map([
+  ['sb', 'somebody'],
+  ['smb', 'somebody'],
+  ["sb's", "somebody's"],
+  ['sth', 'something'],
+  ['smth', 'something'],
+]);
+
+export function wordClassOf(partOfSpeech: PartOfSpeech | null): WordClass | null {
+  switch (partOfSpeech) {
+    case 'noun':
+    case 'verb':
+    case 'adjective':
+    case 'adverb':
+      return partOfSpeech;
+    case 'phrasal verb':
+      return 'verb';
+    default:
+      return null;
+  }
+}
+
+export function arpabetOfWord(word: string, wordClass: WordClass | null): string | undefined {
+  return arpabetAs(SPOKEN_AS.get(word) ?? word, wordClass) ?? arpabetAs(americanSpelling(word), wordClass);
+}
+
+/** US IPA without slashes, or null where CMUdict lacks a word: no IPA is better than a guess. */
+export function pronounce(text: string, wordClass: WordClass | null): string | null {
+  const whole = arpabetOfWord(withoutAccents(text).toLowerCase(), wordClass);
+  if (whole !== undefined) {
+    return arpabetToIpa(whole);
+  }
+  const sounds: string[] = [];
+  for (const [index, word] of wordsOf(text).entries()) {
+    // After its first word, a phrase holds nouns far more often than verbs: "make use of".
+    const arpabet = arpabetOfWord(word, index === 0 ? wordClass : 'noun');
+    if (arpabet === undefined) {
+      return null;
+    }
+    sounds.push(arpabetToIpa(arpabet));
+  }
+  return sounds.join(' ') || null;
+}
+
+/** The sound of a regular form, from the sound of its base. */
+export function withEndingSound(ipa: string, ending: Ending): string {
+  const isVoiceless = /[ptkfθsʃ]$/.test(ipa);
+  const addSyllable = (sound: string) => (/[ˈ ]/.test(ipa) ? '' : 'ˈ') + ipa + sound;
+  switch (ending) {
+    case 's':
+      return /[szʃʒ]$/.test(ipa) ? addSyllable('ɪz') : ipa + (isVoiceless ? 's' : 'z');
+    case 'ed':
+      return /[td]$/.test(ipa) ? addSyllable('ɪd') : ipa + (isVoiceless ? 't' : 'd');
+    case 'ing':
+      return addSyllable('ɪŋ');
+    case 'er':
+      return addSyllable('ɚ');
+    case 'est':
+      return addSyllable('əst');
+  }
+}
