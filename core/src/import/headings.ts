@@ -1,0 +1,98 @@
+import { withoutMarkup } from './markup';
+import { sample, share, type Row } from './rows';
+import { splitGloss } from './split-gloss';
+import { startsForeign } from './text-kinds';
+
+export const SKIPPED = {
+  title: 'Title',
+  heading: 'Heading',
+  header: 'Column names',
+  divider: 'Divider',
+  page: 'Page number',
+  setting: 'Export setting',
+  noWord: 'Nothing in the column of words',
+} as const;
+
+const SECTION =
+  'unit|lesson|chapter|day|week|part|section|module|level|list|word ?list|sublist|set|group|topic|test|book|stage|' +
+  'grade|year|term|theme|band|passage|text|vocabulary|vocab|session|class|review|lektion|unidad|unité|lección|leçon';
+const COUNT = 'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
+const NUMBERED_SECTION = new RegExp(
+  `^[-=*~#[(【 ]{0,12}(?:${SECTION})[ _.#-]{0,2}\\d{1,4}[a-z]?(?![a-z\\d])`,
+  'i',
+);
+const NAMED_SECTION = new RegExp(`^(?:${SECTION}) (?:${COUNT}|[a-h]|[ivx]{1,5})(?:$|[:：.]| [-–—])`, 'i');
+const LIST_TITLE = /\b(?:vocab(?:ulary)?|word ?list|words|glossary|(?:spelling|reading) list)\b/i;
+
+const FURNITURE: [RegExp, string][] = [
+  [/^#[a-z ]{3,20}:|^sep=.$/, SKIPPED.setting],
+  [/^#{1,6} +[^\s|]|^#{2,6}[^\s#]|^\/\/ /, SKIPPED.heading],
+  [/^[-–—―_=*~#+.·•|:,;"…─-╿\s]+$|^```/, SKIPPED.divider],
+  [
+    /^[-–—([ ]{0,3}(?:page |pp?\. ?|第 ?)?\d{1,4}(?: ?(?:of|\/) ?\d{1,4})?(?: ?页)?[-–—)\] ]{0,3}$/i,
+    SKIPPED.page,
+  ],
+  [
+    /^([-=*~—])\1+ ?[^-=*~—]{1,80} \1{2,}$|^([-=—])\2{2,}[^-=—]{1,80}\2{3,}$|^【[^【】]{1,40}】$/,
+    SKIPPED.heading,
+  ],
+  [/^第.{1,6}[单單课課章天周组部节]/, SKIPPED.heading],
+];
+
+/** Why a line is not content, where the line alone shows it. */
+export function furnitureReason(source: string): string | undefined {
+  const line = source.trim();
+  const reason = FURNITURE.find(([pattern]) => pattern.test(line))?.[1];
+  if (reason !== undefined || line.length > 120) {
+    return reason;
+  }
+  const text = withoutMarkup(line);
+  const capitalised = /^[A-Z]/.test(text);
+  const section = NUMBERED_SECTION.test(text) || (capitalised && NAMED_SECTION.test(text));
+  return section || (capitalised && /^[^:：\t]{1,60}[:：]$/.test(text)) ? SKIPPED.heading : undefined;
+}
+
+function isLetter(row: Row): boolean {
+  return /^[A-Za-z]$/.test(row.text) && !row.beside;
+}
+
+/** Single letters are headings only where they lead the words of an alphabetical list. */
+function letterHeadings(rows: Row[], glossed: boolean): Row[] {
+  const leading = rows.filter(
+    (row, index) =>
+      isLetter(row) &&
+      /[A-Za-z]/.exec(rows[index + 1]?.text ?? '')?.[0].toLowerCase() === row.text.toLowerCase(),
+  );
+  const notWords = leading.filter((row) => !/[ai]/i.test(row.text));
+  const capitals = leading.filter((row) => row.text < 'a').length * 2 >= leading.length;
+  if (!(leading.length >= 2 && notWords.length > 0) && !(glossed && capitals && leading.length > 0)) {
+    return [];
+  }
+  const letters = rows.filter((row) => isLetter(row) && row.text < 'a' === capitals);
+  // In "I, I, ice" the second is the pronoun.
+  return letters.filter((row, index) => row.text !== letters[index - 1]?.text);
+}
+
+/** The lines above the first word that name the list. */
+function titles(rows: Row[]): Row[] {
+  const isTitle = (row: Row, index: number) => {
+    const { head, note } = splitGloss(row.text);
+    const named =
+      index === 0 && /^[A-Z][^,;]* /.test(head.slice(0, 80)) && LIST_TITLE.test(head) && !startsForeign(note);
+    const foreign = startsForeign(row.text) && !/[A-Za-z]{3}/.test(row.text.replace(/[A-Z]{3,}/g, ''));
+    return !row.beside && (named || foreign);
+  };
+  const first = rows.slice(0, 4).findIndex((row, index) => !isTitle(row, index));
+  return rows.slice(0, Math.max(first, 0));
+}
+
+/** Marks the titles and headings that only the rest of the list gives away. */
+export function markHeadings(rows: Row[]): Row[] {
+  const content = rows.filter((row) => !row.skip);
+  const others = sample(content).filter((row) => !isLetter(row));
+  const glossed = share(others, (row) => Boolean(row.beside || splitGloss(row.text).note)) >= 0.6;
+  const reasons = new Map<Row, string>();
+  letterHeadings(content, glossed).forEach((row) => reasons.set(row, SKIPPED.heading));
+  titles(content).forEach((row) => reasons.set(row, SKIPPED.title));
+  return rows.map((row) => (reasons.has(row) ? { ...row, skip: reasons.get(row) } : row));
+}

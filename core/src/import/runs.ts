@@ -1,0 +1,50 @@
+import { plainText } from './markup';
+import { splitGloss, type Split } from './split-gloss';
+import { FOREIGN_LETTER, isHeadword, isPlainlyGloss } from './text-kinds';
+
+const RUN_SEPARATOR = /[,;，；、•]| · /;
+const NEXT_NUMBER = /\s(?=\d{1,4}[.)、] ?[A-Za-z])/;
+const END_OF_FOREIGN_GLOSS = new RegExp(`([${FOREIGN_LETTER}][)）]?)[\\s,;，；、]{1,4}(?=[A-Za-z]{3})`, 'g');
+const MOST_WORDS_SHARING_A_NOTE = 3;
+
+/** "1. oak 2. elm 3. ash" */
+function numberedItems(source: string): string[] | null {
+  const items = source.trim().split(NEXT_NUMBER);
+  const numbers = items.map((item) => parseInt(item, 10));
+  const rising = numbers.every((number, index) => number > (numbers[index - 1] ?? -1));
+  return items.length > 1 && rising ? items.map(plainText) : null;
+}
+
+/** "oak 橡树, elm 榆树" */
+function translatedItems(text: string): string[] | null {
+  const items = text.replace(END_OF_FOREIGN_GLOSS, '$1\n').split('\n');
+  const isPair = (item: string) => {
+    const { head, note } = splitGloss(item);
+    const word = head.replace(/[,，]$/, '');
+    return (
+      isHeadword(word) && !/^s(?:b|th)\b/.test(word) && !isPlainlyGloss(word) && /^[^A-Za-z]+$/.test(note)
+    );
+  };
+  return items.length > 1 && items.every(isPair) ? items : null;
+}
+
+/** The items of a line that holds several, each with its own number or translation. */
+export function itemsOnLine(source: string, text: string): string[] {
+  return numberedItems(source) ?? translatedItems(text) ?? [text];
+}
+
+/** The words of a run such as "oak, elm (tree); ash". A closing note covers a few words, or else the last. */
+export function wordsInRun({ head, note }: Split): Split[] {
+  if (!RUN_SEPARATOR.test(head)) {
+    return [{ head, note }];
+  }
+  const parts = head.split(RUN_SEPARATOR).filter((part) => part.trim() !== '');
+  if (parts.length === 0) {
+    return [{ head, note }];
+  }
+  return parts.map((part, index) => {
+    const own = splitGloss(plainText(part));
+    const covered = parts.length <= MOST_WORDS_SHARING_A_NOTE || index === parts.length - 1;
+    return { head: own.head, note: covered ? `${own.note} ${note}` : own.note };
+  });
+}
