@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+
+import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+
+import { createAiRoutes } from './ai-routes';
+import type { Database } from './db/database';
+import { allowLocalOrigins, noStore, securityHeaders } from './http/headers';
+import { limitRate } from './http/rate-limit';
+import { createWebAppRoutes } from './http/web-app';
+import { logFailure } from './log-failure';
+import { PACKAGE_ROOT } from './package-root';
+import type { Settings } from './settings';
+
+const API_PATHS = ['/health', '/ai/*', '/auth/*', '/sync/*'];
+
+/** For each address. A class of 50 that imports 500 words each at once makes 1,250 requests. */
+const REQUESTS_PER_MINUTE = 10_000;
+const PHOTOS_PER_MINUTE = 300;
+
+export function createApp(settings: Settings, db: Database): { routes: Hono; close(): Promise<void> } {
+  const app = new Hono();
+  const ai = createAiRoutes(settings, db);
+
+  app.use(securityHeaders);
+  const apiRateLimit = limitRate(REQUESTS_PER_MINUTE);
+  for (const path of API_PATHS) {
+    app.use(path, allowLocalOrigins, noStore, apiRateLimit);
+  }
+  app.use('/ai/extract', limitRate(PHOTOS_PER_MINUTE));
+
+  app.get('/health', (c) => c.json(ai.health));
+  app.route('/', ai.routes);
+
+  // Whatever is left under the API's paths is not a route of the browser app.
+  app.on('GET', API_PATHS, (c) => c.notFound());
+  app.route('/', createWebAppRoutes(join(PACKAGE_ROOT, 'dist', 'web')));
+
+  app.notFound((c) => c.json({ error: 'There is nothing at this address.' }, 404));
+  app.onError((error, c) => {
+    if (error instanceof HTTPException) {
+      return c.json({ error: error.message || 'The request was refused.' }, error.status);
+    }
+    logFailure('A request', error);
+    return c.json({ error: 'Something went wrong on the server. Try again.' }, 500);
+  });
+
+  return { routes: app, close: ai.close };
+}
