@@ -30,7 +30,7 @@ function suggestFix(text: string): string | null {
       .replace(/[.…]{2,}|…/g, ' ')
       .replace(/[().!?"“”·¹²³。]/g, '')
       .replace(/–/g, '-')
-      .replace(/`/g, "'")
+      .replace(/[`ˈ]/g, "'")
       .replace(/^[-' ]+/, ''),
   );
   return headwordFault(fix) === null ? fix : null;

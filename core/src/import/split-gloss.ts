@@ -22,6 +22,10 @@ const GLOSS_STARTS = [
   ` (?!art\\.$|a\\.m\\.)${DOTTED_POS}`,
   ` (?:n|v|vt|vi|adj|adv)(?:[/&,] ?[a-z]{1,4}\\.?){0,3}(?= *(?:$|[^ A-Za-z'’-]|- ))`,
   `[(（] ?(?:${POS_LABEL}) ?[)）]`,
+  `  (?:${POS_NAME})(?![A-Za-z'’-])`,
+  ` (?:ad|prep|conj|pron)(?=[${UNSPACED_SCRIPT}])`,
+  // The number of a homograph: "bear 2 [beə]".
+  `(?<=[a-z]{2})(?: ?[1-5]|[¹²³⁴])(?= {0,2}[[/]| {1,2}${DOTTED_POS})`,
   // Round brackets, except those inside a word or short phrase: "toward(s)", "give (sb) a call".
   `[(（](?![A-Za-z'’./ ]{1,24}[)）])`,
   ` [(（][^()（）]{1,24}[)）](?! ?[A-Za-z]| ?[,;，；、] ?[A-Za-z]| [(（][a-z]{1,9}[)）] [a-z]{2,9} )`,
@@ -35,12 +39,8 @@ const GLOSS_STARTS = [
 ];
 
 /** Each of these can be part of a headword, so it ends one only in a list where most lines have it. */
-const HABITS = [
-  ` (?:${POS_NAME}|n|v|vt|vi|adj|adv|prep|conj|pron|det)(?![A-Za-z'’-])`,
-  ' (?:[ABC][12]|\\d[\\d.,%]{0,12})(?= |$)',
-  ' [(（][^()（）]{1,40}[)）] ',
-  '–',
-];
+const POS_WORD = ` (?:${POS_NAME}|n|v|vt|vi|adj|adv|prep|conj|pron|det)(?![A-Za-z'’-])`;
+const HABITS = [POS_WORD, ' (?:[ABC][12]|\\d[\\d.,%]{0,12})(?= |$)', ' [(（][^()（）]{1,40}[)）] ', '–'];
 
 const ANY_GLOSS = new RegExp(GLOSS_STARTS.join('|'));
 const LEADING_SEPARATORS = new RegExp(`^(?:[\\s,;，；.…_]|[-–−~](?= |$)|${SEPARATOR}|[-–−]|\\[\\]){1,80}`);
@@ -66,9 +66,16 @@ export function splitGloss(text: string): Split {
 /** Like splitGloss, but it also knows the habits of the list that these lines make up. */
 export function glossSplitterFor(texts: string[]): (text: string) => Split {
   const heads = sample(texts).map((text) => splitGloss(text).head.slice(0, 200));
+  // A part of speech after the phonetics shows the habit too.
+  const unbracketed = sample(texts).map((text) =>
+    text.slice(0, 200).replace(/ *(?:\[[^\]]*\]|\/[^/]*\/)/, ''),
+  );
+  const openings = unbracketed.map((text) => splitGloss(text).head);
   const habits = HABITS.filter((habit) => {
     const pattern = new RegExp(habit);
-    return heads.length >= 3 && share(heads, (head) => pattern.test(head)) >= 0.6;
+    return (
+      heads.length >= 3 && share(habit === POS_WORD ? openings : heads, (head) => pattern.test(head)) >= 0.6
+    );
   });
   const pattern = new RegExp([...GLOSS_STARTS, ...habits].join('|'));
   return (text) => splitAt(text, pattern);

@@ -16,7 +16,7 @@ const ONE_POS = `(?:${POS_NAME}|${POS_ABBREVIATION}|[CU]|np|vp|idm)\\.?`;
 export const POS_LABEL = `${ONE_POS}(?:[ ,/&+-]{1,3}${ONE_POS}){0,4}`;
 
 const FOREIGN = new RegExp(`[${FOREIGN_LETTER}]`);
-const STARTS_FOREIGN = new RegExp(`^[^A-Za-z]{0,12}[${FOREIGN_LETTER}]`);
+const STARTS_FOREIGN = new RegExp(`^(?:[(（][A-Za-z]{2,20}[)）])?[^A-Za-z]{0,12}[${FOREIGN_LETTER}]`);
 const LABEL = new RegExp(`^\\(?(?:${POS_LABEL}|[ABC][12]\\+?)\\)?$`, 'i');
 const OPENS_WITH_GRAMMAR = new RegExp(
   `^(?:(?:${POS_ABBREVIATION})\\.(?![a-z]\\.)|\\((?:${POS_LABEL})\\)|(?:UK |US |BrE |AmE )?(?:\\[[^\\]]{1,80}\\]|/[^/]{1,80}/))`,
