@@ -3,7 +3,7 @@ import { unquoted } from './markup';
 import { sample, share, type Row } from './rows';
 import { wordsInRun } from './runs';
 import { glossSplitterFor, splitGloss } from './split-gloss';
-import { isHeadword, isSentence, opensWithGrammar, startsForeign } from './text-kinds';
+import { isHeadword, isSentence, opensWithGrammar, POS_NAME, startsForeign } from './text-kinds';
 
 /** A would-be entry that has not yet met the entry rule. */
 export interface Candidate {
@@ -15,8 +15,9 @@ export interface Candidate {
   cut?: boolean;
 }
 
-const STARS = /^[*★☆△▲†+^]{1,4} ?(?=[A-Za-z])|^-(?=[A-Za-z]{5})|[*★☆△▲†]{1,4}$/g;
+const STARS = /^[*★☆△▲†+^]{1,4} ?(?=[A-Za-z])|^-(?=[A-Za-z]{3})|[*★☆△▲†]{1,4}$/g;
 const OPTIONAL_LEAD = /^\((?:to|an?|the|be|to be)\) ?(?=[A-Za-z])/i;
+const BARE_POS = new RegExp(`^(?:${POS_NAME})$`, 'i');
 const FIELD_LABEL =
   /^(?:examples?|ex|definition|def|meaning|synonyms?|syn|antonyms?|ant|translation|pronunciation|part of speech|usage|notes?|sentence|collocations?|origin) ?[:：]/i;
 
@@ -28,6 +29,9 @@ function continuationTest(content: Row[]): (row: Row) => boolean {
   const labelled = new Set(labels).size < labels.length;
   const followers = texts.flatMap((text, index) => (describes(text) ? [] : [texts[index + 1] ?? '']));
   const glossesBelow = share(followers, describes) >= 0.4;
+  const posLines = texts.filter((text) => BARE_POS.test(text)).length;
+  const labelsBelow =
+    posLines >= 2 && texts.some((text, index) => BARE_POS.test(text) && isSentence(texts[index + 1] ?? ''));
   const glossed = share(sample(content), (row) => Boolean(row.beside || splitGloss(row.text).note)) >= 0.5;
   return ({ text, beside }) => {
     if (beside) {
@@ -38,6 +42,9 @@ function continuationTest(content: Row[]): (row: Row) => boolean {
       /^e\.g\.[ ,:]+[A-Za-z]/.test(text) ||
       (labelled && FIELD_LABEL.test(text))
     ) {
+      return true;
+    }
+    if (labelsBelow && BARE_POS.test(text)) {
       return true;
     }
     const { head, note } = splitGloss(text);

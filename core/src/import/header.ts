@@ -49,9 +49,21 @@ function readHeader(row: TableRow, below: TableRow | undefined): Header | null {
   const known = new Set([...wordColumns, ...columnsNamed(NAMES_OTHER)]);
   const filled = names.filter(Boolean);
   // "word, 单词" is an entry with its translation, not two names for one column.
-  const translated = filled.length === 2 && wordColumns.length === 2 && row.cells[0] === names[0];
+  const translated =
+    filled.length === 2 &&
+    wordColumns.length === 2 &&
+    /^[a-z]/.test(row.cells[0] ?? '') &&
+    columnsNamed(NAMES_ENGLISH).length === 0;
+  // A name that stands in the next row too is data, like the languages in a Google Translate export.
+  const repeated = [...known].some((column) => row.cells[column] === below?.cells[column]);
+  // A typed run such as "word, meaning, oak, elm" only looks like column names.
+  const run =
+    row.source.includes(', ') && known.size < filled.length && below?.cells.length !== row.cells.length;
+  if (repeated || run || (translated && !isTableRule(below?.source))) {
+    return null;
+  }
   const certain = known.size >= 2 && known.size * (wordColumns.length > 0 ? 3 : 1.3) >= filled.length;
-  if (isTableRule(below?.source) || (certain && !translated)) {
+  if (isTableRule(below?.source) || certain) {
     return { row, wordColumns, certain: true };
   }
   const capitalised = wordColumns.some((column) => /^[^a-z]/.test(row.cells[column] ?? ''));

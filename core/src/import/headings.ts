@@ -47,6 +47,10 @@ export function furnitureReason(source: string): string | undefined {
     return reason;
   }
   const text = withoutMarkup(line);
+  // "Unit 1" with cells after it is a table's first column.
+  if (/^[^,;|\t]{1,20}\d(?:\t|[,;|](?! )| \| )[^,;|\t]+[,;|\t]+[^,;|\t]/.test(text)) {
+    return undefined;
+  }
   const capitalised = /^[A-Z]/.test(text);
   const section = NUMBERED_SECTION.test(text) || (capitalised && NAMED_SECTION.test(text));
   return section || (capitalised && /^[^:：\t]{1,60}[:：]$/.test(text)) ? SKIPPED.heading : undefined;

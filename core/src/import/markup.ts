@@ -14,7 +14,9 @@ const DIGITS = '[0-9０-９]{1,5}';
 const NUMBER = [
   `[(（[【]${DIGITS}[)）\\]】]\\.?`,
   `(?:#|[Nn]o\\. ?)?${DIGITS}(?:\\.${DIGITS}){0,2}(?: ?[.)．）、:：](?![0-9])|/ | ?[-–—] |(?=\\s))`,
-  '\\(?(?:[a-z]|[ivx]{2,4})\\)(?=\\s)',
+  // Not n or v, which are parts of speech, nor "a." before another script, which marks an adjective.
+  '\\(?(?:[a-mo-uw-z]|[ivx]{2,4})\\)(?=\\s)',
+  '(?:[a-mo-uw-z]|i{2,3}|iv|vii|viii|ix)\\.(?=\\s[A-Za-z]+$)',
   '[①-⒛❶-➓]',
 ].join('|');
 const BULLET = [

@@ -21,7 +21,7 @@ const GLOSS_STARTS = [
   // Parts of speech. "modern art." and "at 9 a.m." hold none.
   ` (?!art\\.$|a\\.m\\.)${DOTTED_POS}`,
   ` (?:n|v|vt|vi|adj|adv)(?:[/&,] ?[a-z]{1,4}\\.?){0,3}(?= *(?:$|[^ A-Za-z'’-]|- ))`,
-  `[(（] ?(?:${POS_LABEL}) ?[)）]`,
+  `[(（] ?(?:${POS_LABEL}) ?[)）](?![,;] ?[A-Za-z]{3})`,
   `  (?:${POS_NAME})(?![A-Za-z'’-])`,
   ` (?:ad|prep|conj|pron)(?=[${UNSPACED_SCRIPT}])`,
   // The number of a homograph: "bear 2 [beə]".

@@ -1,5 +1,5 @@
 import { bookkeepingColumns, describeColumns, wordColumn, type Column } from './columns';
-import { findHeader, type Header } from './header';
+import { findHeader, isTableRule, type Header } from './header';
 import { furnitureReason, SKIPPED } from './headings';
 import { plainText, withoutMarkup } from './markup';
 import { sample, share, type Row } from './rows';
@@ -18,8 +18,8 @@ function markHeader(rows: TableRow[], header: Header | null): TableRow[] {
   if (!header) {
     return rows;
   }
-  return rows.map((row) => {
-    if (row.source === header.row.source) {
+  return rows.map((row, index) => {
+    if (row.source === header.row.source || (!row.skip && isTableRule(rows[index + 1]?.source))) {
       return { ...row, skip: SKIPPED.header };
     }
     const above = row.line < header.row.line && !row.skip && plainText(row.source) === row.source.trim();
@@ -69,11 +69,12 @@ function hasColumns(
       (column.holds === 'labels' ||
         (column.holds === 'other' && even && body.length > 2) ||
         (column.index <= words.index + 2 &&
-          (even || column.index === words.index + 1) &&
+          (even || (column.index === words.index + 1 && column.texts.length > 2)) &&
           areDefinitions(words.texts, column.texts))));
   const quotesDelimiter = body.some((row) => row.cells.some((cell) => cell.includes(table.delimiter)));
   const europeanCsv =
-    table.delimiter === ';' && even && (columns.length === 2 || !body[0]?.source.includes('; '));
+    table.delimiter === ';' &&
+    (share(body, (row) => filledWidth(row) === 2) >= 0.7 || (even && !body[0]?.source.includes('; ')));
   return others.some(describes) || quotesDelimiter || europeanCsv;
 }
 

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { PhotoError } from './photo-error';
 
@@ -20,11 +20,11 @@ sharp.cache(false);
 
 const damaged = () => new PhotoError(400, 'This picture is damaged. Take it again.');
 
-export function edit({ pixels, width, height }: GreyImage): sharp.Sharp {
+export function edit({ pixels, width, height }: GreyImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
 }
 
-export async function toGrey(image: sharp.Sharp): Promise<GreyImage> {
+export async function toGrey(image: Sharp): Promise<GreyImage> {
   const { data, info } = await image
     .removeAlpha()
     .toColourspace('b-w')
