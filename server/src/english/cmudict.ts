@@ -8,7 +8,7 @@ function entry(key: string): string | undefined {
 /** Each way to say a lower-case word, in ARPAbet, in CMUdict's order. */
 export function arpabetOf(word: string): string[] {
   const variants: string[] = [];
-  for (let next = entry(word); next !== undefined; next = entry(`${word}(${variants.length})`)) {
+  for (let next = entry(word); next !== undefined; next = entry(`${word}(${variants.length + 1})`)) {
     variants.push(next);
   }
   return variants;

@@ -14,6 +14,15 @@ const SPOKEN_AS = new Map([
   ['smth', 'something'],
 ]);
 
+/** British words that are said differently from their American partners, and that CMUdict may lack. */
+export const SAID_DIFFERENTLY = new Map([
+  ['aeroplane', 'EH1 R AH0 P L EY2 N'],
+  ['aluminium', 'AE2 L Y AH0 M IH1 N IY0 AH0 M'],
+  ['maths', 'M AE1 TH S'],
+  ['mum', 'M AH1 M'],
+  ['speciality', 'S P EH2 SH IY0 AE1 L AH0 T IY0'],
+]);
+
 export function wordClassOf(partOfSpeech: PartOfSpeech | null): WordClass | null {
   switch (partOfSpeech) {
     case 'noun':
@@ -28,8 +37,12 @@ export function wordClassOf(partOfSpeech: PartOfSpeech | null): WordClass | null
   }
 }
 
-export function arpabetOfWord(word: string, wordClass: WordClass | null): string | undefined {
-  return arpabetAs(SPOKEN_AS.get(word) ?? word, wordClass) ?? arpabetAs(americanSpelling(word), wordClass);
+function arpabetOfWord(word: string, wordClass: WordClass | null): string | undefined {
+  return (
+    SAID_DIFFERENTLY.get(word) ??
+    arpabetAs(SPOKEN_AS.get(word) ?? word, wordClass) ??
+    arpabetAs(americanSpelling(word), wordClass)
+  );
 }
 
 /** US IPA without slashes, or null where CMUdict lacks a word: no IPA is better than a guess. */

@@ -121,6 +121,17 @@ export function wordnetClasses(lemma: string): Set<WordClass> {
   return new Set(indexLines(lemma).map(classOfIndexLine));
 }
 
+/** How often a word occurs in WordNet's tagged corpus, in one class or in all. */
+export function taggedCount(lemma: string, wordClass?: WordClass): number {
+  return indexLines(lemma)
+    .filter((line) => !wordClass || classOfIndexLine(line) === wordClass)
+    .reduce((sum, line) => sum + Number(line.slice(line.lastIndexOf(' '))), 0);
+}
+
+export function linkedSynsets(synset: Synset, symbol: string): Synset[] {
+  return synset.pointers.filter((pointer) => pointer.symbol === symbol).map(synsetAt);
+}
+
 /** The words that pointers of the given kinds tie to this very word, rather than to its synonyms. */
 export function linkedWords({ synset, position }: WordnetSense, symbols: string[]): string[] {
   return synset.pointers

@@ -1,0 +1,105 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+
+import type { EnrichedWord } from '@vocab/core/api/ai';
+import { EMPTY_CARD } from '@vocab/core/card';
+import { headwordFault, headwordKey, normaliseHeadword } from '@vocab/core/headword';
+import { LRUCache } from 'lru-cache';
+
+import { isSpelledRight } from '../english/spelling';
+import { isPlaceholder, wordsOf } from '../english/words';
+import { cardFor, type Entry, findEntry } from './find-entry';
+import type { Library } from './library/library';
+import type { LiveModel, Outcome } from './model/live-model';
+import { suggestionsFor } from './suggestions';
+
+type Answer = Omit<EnrichedWord, 'headword'>;
+
+/** What can be said of a headword without the model. */
+interface Lookup {
+  headword: string;
+  answer: Answer;
+  /** What the model would write a card for. Null for a misspelling, which must never get a meaning. */
+  entry: Entry | null;
+}
+
+const UNKNOWN: Answer = { ...EMPTY_CARD, status: 'unknown', source: 'dictionary', suggestions: [] };
+const REMEMBERED_LOOKUPS = 20_000;
+
+/** For rightly spelled words that no dictionary here defines, such as most idioms. */
+function blankEntry(key: string): Entry | null {
+  if (!wordsOf(key).every((word) => isSpelledRight(word) || isPlaceholder(word))) {
+    return null;
+  }
+  return {
+    source: 'dictionary',
+    card: { ...EMPTY_CARD, headword: key, ipa: null },
+    reading: { base: key, relation: null, wordClass: null, soundsLikeBase: true },
+  };
+}
+
+function withOutcome({ headword, answer, entry }: Lookup, outcome: Outcome | undefined): Answer {
+  if (outcome === 'working') {
+    return { ...answer, status: 'working', suggestions: [] };
+  }
+  if (entry && typeof outcome === 'object') {
+    return { ...cardFor(headword, entry, outcome), status: 'ready', source: 'model', suggestions: [] };
+  }
+  return answer;
+}
+
+/** Answers each headword from the first of the library, the live model and the dictionary that can. */
+export class Enricher {
+  private readonly lookups = new LRUCache<string, Lookup>({ max: REMEMBERED_LOOKUPS });
+
+  constructor(
+    private readonly library: Library,
+    private readonly model: LiveModel | null,
+  ) {}
+
+  async enrich(headwords: string[], fresh = false): Promise<EnrichedWord[]> {
+    const lookups: [asked: string, Lookup][] = [];
+    for (const asked of headwords) {
+      lookups.push([asked, this.lookups.get(asked) ?? (await this.lookUp(asked))]);
+    }
+    const cardToWrite = ({ entry }: Lookup) =>
+      entry && (fresh || entry.source !== 'library') ? entry.card : null;
+    const outcomes = await this.model?.ask(
+      lookups
+        .flatMap(([, lookup]) => cardToWrite(lookup) ?? [])
+        .map((card) => ({ headword: headwordKey(card.headword), senses: card.definitions, fresh })),
+    );
+    return lookups.map(([asked, lookup]) => {
+      const card = cardToWrite(lookup);
+      return {
+        headword: asked,
+        ...withOutcome(lookup, card ? outcomes?.get(headwordKey(card.headword)) : undefined),
+      };
+    });
+  }
+
+  private async lookUp(asked: string): Promise<Lookup> {
+    const headword = normaliseHeadword(asked);
+    if (headwordFault(headword) !== null) {
+      return { headword, answer: UNKNOWN, entry: null };
+    }
+    const key = headwordKey(headword);
+    // The dictionary and the spelling search take up to a few milliseconds a word, which others need not wait for.
+    if (!this.library.has(key)) {
+      await yieldToRequests();
+    }
+    const entry = findEntry(this.library, headword);
+    const lookup: Lookup = entry
+      ? {
+          headword,
+          entry,
+          answer: { ...cardFor(headword, entry), status: 'ready', source: entry.source, suggestions: [] },
+        }
+      : {
+          headword,
+          entry: blankEntry(key),
+          answer: { ...UNKNOWN, suggestions: suggestionsFor(this.library, key) },
+        };
+    this.lookups.set(asked, lookup);
+    return lookup;
+  }
+}
