@@ -46,7 +46,7 @@ function inflectionsOf(word: string): Inflection[] {
   return (
     possibleInflections(word)
       // "goed" and "occured" follow the rules, and are still misspellings.
-      .filter(({ base }) => isSpelled || (!isSpelledRight(base) && wordnetClasses(base).size > 0))
+      .filter(({ base }) => isSpelled || !isSpelledRight(base))
       .filter((inflection) => !standsAlone(word, inflection))
       // "does" is from do, and "lives" from live or life, long before doe.
       .sort((a, b) => Math.sign(taggedCount(b.base)) - Math.sign(taggedCount(a.base)))

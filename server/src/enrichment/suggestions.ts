@@ -49,6 +49,9 @@ const outline = (text: string) => text.replace(/(?<=.)[aeiouy]/g, '').replace(/(
  * the event loop for a long time, and doesn't know which words learners study.
  */
 export function suggestionsFor(library: Library, key: string): string[] {
+  if (isSpelledRight(key)) {
+    return [];
+  }
   const oneEditAway = new Set(respellings(key));
   // Learners mostly swap letters, or mistake vowels and doubled consonants.
   const cost = (other: string) =>

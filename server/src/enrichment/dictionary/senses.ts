@@ -2,6 +2,7 @@ import { isSpelledRight } from '../../english/spelling';
 import { type Synset, synsetAt, type WordnetSense, wordnetSenses } from '../../english/wordnet';
 import { type WordClass, wordSet } from '../../english/words';
 
+const EVERYDAY_COUNT = 20;
 const MAX_ABBREVIATION_LENGTH = 5;
 
 /** WordNet's lexicographer files. */
@@ -21,13 +22,16 @@ const REGISTERS: [Register, RegExp][] = [
   ['British', /^(United Kingdom|Britain)$/],
 ];
 
-export function registerOf({ synset, position }: WordnetSense): Register | null {
+export function registerOf({ synset, position, count }: WordnetSense): Register | null {
   if (
     /\b(offensive|derogatory|disparaging|obscene|vulgar) (terms?|names?|slang|words?)\b/.test(synset.gloss)
   ) {
     return 'offensive';
   }
-  // A mark may be for one word of the synset alone: peeper is slang, but eye is not.
+  // A synset's mark is often meant for its rare words alone: peeper is slang, but eye is not.
+  if (count >= EVERYDAY_COUNT) {
+    return null;
+  }
   const marks = synset.pointers
     .filter(({ symbol, from }) => [';u', ';r'].includes(symbol) && [0, position].includes(from))
     .flatMap((pointer) => synsetAt(pointer).words);

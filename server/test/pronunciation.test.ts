@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+
+import { comparePronunciation } from '../src/pronunciation/compare';
+
+const missed = (transcript, phonetic, cardIpa = () => null) =>
+  comparePronunciation(transcript, phonetic, cardIpa).flatMap(({ symbol, ok }) => (ok ? [] : [symbol]));
+
+test.each([
+  ['think', '/θɪŋk/', []],
+  ['sink', '/θɪŋk/', ['θ']],
+  ['sheep', '/ʃɪp/', ['ɪ']],
+  ['sport', '/səˈpɔrt/', ['ə']],
+  ['Write.', '/raɪt/', []],
+  ['read', '/rid/', []],
+  ['read', '/rɛd/', []],
+  ['um, give up', '/ɡɪv ʌp/', []],
+  ['go', '[gəʊ]', []],
+  ['', '/tʃeɪs/', ['tʃ', 'eɪ', 's']],
+])('"%s" against %s misses %j', (transcript, phonetic, symbols) => {
+  expect(missed(transcript, phonetic)).toEqual(symbols);
+});
+
+test("a word outside CMUdict is heard through its card's IPA", () => {
+  expect(missed('echolocate', '/ˌɛkoʊˈloʊkeɪt/', () => '/ˌɛkoʊˈloʊkeɪt/')).toEqual([]);
+});

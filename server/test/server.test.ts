@@ -1,0 +1,89 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
+
+import { enrichedWordSchema, healthSchema } from '@vocab/core/api/ai';
+import { Hono } from 'hono';
+import { afterAll, expect, test } from 'vitest';
+
+import { limitRate } from '../src/http/rate-limit';
+import { createWebAppRoutes } from '../src/http/web-app';
+import { startServer } from '../src/server';
+import { readSettings } from '../src/settings';
+import { createStandInRoutes } from '../src/stand-in';
+
+const folder = mkdtempSync(join(tmpdir(), 'vocabulary-'));
+const settings = readSettings({ PORT: '0', DATA_DIR: folder });
+const server = await startServer(settings);
+const post = (body) => ({ method: 'POST', body: typeof body === 'string' ? body : JSON.stringify(body) });
+
+afterAll(async () => {
+  await server.close();
+  rmSync(folder, { recursive: true });
+});
+
+test('/health is uncached, cookieless and has security headers', async () => {
+  const response = await fetch(`${server.url}/health`);
+  expect(healthSchema.parse(await response.json()).model).toBe(false);
+  expect(response.headers.get('cache-control')).toBe('no-store');
+  expect(response.headers.get('set-cookie')).toBeNull();
+  expect(response.headers.get('content-security-policy')).toContain("default-src 'self'");
+});
+
+test('/ai/enrich answers in the order asked', async () => {
+  const headwords = ['banana', '???', 'Apple', 'although', 'whether', 'who', 'or'];
+  const { words } = await (await fetch(`${server.url}/ai/enrich`, post({ headwords }))).json();
+  expect(words.map((word) => enrichedWordSchema.parse(word).headword)).toEqual(headwords);
+  expect(words.slice(0, 3).map((word) => word.status)).toEqual(['ready', 'unknown', 'ready']);
+});
+
+test.each([
+  ['/ai/enrich', post('{'), 400],
+  ['/ai/enrich', post({ headwords: Array(21).fill('a') }), 400],
+  ['/ai/enrich', post({ headwords: ['a'.repeat(40_000)] }), 413],
+  ['/ai/pronunciation', post({ transcript: 'a' }), 400],
+  ['/ai/nothing', {}, 404],
+])('a bad request to %s gets a JSON error (%#)', async (path, request, status) => {
+  const response = await fetch(server.url + path, request);
+  expect([response.status, await response.json()]).toEqual([status, { error: expect.any(String) }]);
+});
+
+test('names a bad setting, a busy port and a folder in use', async () => {
+  expect(() => readSettings({ PORT: 'abc' })).toThrow(/^PORT must be/);
+  expect(() => readSettings({ MODEL_URL: 'localhost:8080' })).toThrow(/^MODEL_URL must be/);
+  await expect(startServer({ ...settings, PORT: Number(new URL(server.url).port) })).rejects.toThrow(
+    /already in use/,
+  );
+  await expect(startServer(settings)).rejects.toThrow(/Another server is using/);
+});
+
+test('the rate limit says when to try again', async () => {
+  const app = new Hono().use(limitRate(1)).get('/', (c) => c.text('ok'));
+  expect((await app.request('/')).status).toBe(200);
+  const refused = await app.request('/');
+  expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, expect.stringMatching(/^\d+$/)]);
+});
+
+test('serves the browser build', async () => {
+  const root = join(folder, 'web');
+  mkdirSync(join(root, '_expo'), { recursive: true });
+  writeFileSync(join(root, 'index.html'), 'page');
+  writeFileSync(join(root, '_expo/a.js'), 'code');
+  writeFileSync(join(root, '_expo/a.js.br'), brotliCompressSync('code'));
+  const app = createWebAppRoutes(root);
+
+  const script = await app.request('/_expo/a.js', { headers: { 'Accept-Encoding': 'gzip, br' } });
+  expect(script.headers.get('content-encoding')).toBe('br');
+  expect(script.headers.get('cache-control')).toContain('immutable');
+  const page = await app.request('/lists/12');
+  expect([await page.text(), page.headers.get('cache-control')]).toEqual(['page', 'no-cache']);
+  expect((await app.request('/_expo/gone.js')).status).toBe(404);
+});
+
+test('the stand-in gives fixed cards, or an error', async () => {
+  const request = () => post({ headwords: ['apple'] });
+  const { words } = await (await createStandInRoutes('ok').request('/ai/enrich', request())).json();
+  expect(enrichedWordSchema.parse(words[0]).source).toBe('stand-in');
+  expect((await createStandInRoutes('error').request('/ai/enrich', request())).status).toBe(500);
+});
