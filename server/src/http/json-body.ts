@@ -4,10 +4,12 @@ import { HTTPException } from 'hono/http-exception';
 import type * as z from 'zod';
 
 export function limitBody(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const limit = bodyLimit({
     maxSize: maxBytes,
     onError: (c) => c.json({ error: `The request is larger than ${Math.round(maxBytes / 1024)} KB.` }, 413),
   });
+  // Node enforces a declared length, and trusting it spares every small request the cost of a web stream.
+  return (c, next) => (Number(c.req.header('Content-Length')) <= maxBytes ? next() : limit(c, next));
 }
 
 /** The request's body, or a 400 that says what is wrong with it. */
