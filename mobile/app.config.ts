@@ -1,0 +1,70 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../package.json';
+import { light } from './src/styles/palette.json';
+
+const VARIANTS = {
+  development: { label: ' (Dev)', suffix: '.dev' },
+  preview: { label: ' (Preview)', suffix: '.preview' },
+  production: { label: '', suffix: '' },
+};
+
+const variant = Object.entries(VARIANTS).find(
+  ([name]) => name === (process.env.APP_VARIANT ?? 'production'),
+)?.[1];
+if (!variant) {
+  throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}.`);
+}
+
+const appId = `${process.env.APP_ID ?? 'app.aivocabulary.learning'}${variant.suffix}`;
+const microphonePermission = 'The microphone is used to score your pronunciation while you hold the button.';
+
+const config: ExpoConfig = {
+  name: `AI Vocabulary${variant.label}`,
+  slug: 'ai-vocabulary-learning',
+  version,
+  scheme: `aivocabulary${variant.suffix}`,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: light.fill,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { reactCompiler: true },
+  extra: { apiBaseUrl: process.env.API_URL },
+  plugins: [
+    'expo-router',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: light.fill }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera is used to photograph a word list.',
+        photosPermission: 'Choose a photo of a word list to import.',
+        // Setting this to false would take the microphone from speech recognition too.
+        microphonePermission,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Your daily study time is added to the calendar that you choose.',
+        remindersPermission: 'Words that are due for review are added to your reminders.',
+      },
+    ],
+    [
+      'expo-speech-recognition',
+      { microphonePermission, speechRecognitionPermission: 'Speech recognition checks which word you said.' },
+    ],
+  ],
+};
+
+export default config;

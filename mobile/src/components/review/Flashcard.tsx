@@ -1,0 +1,44 @@
+import type { Word } from '@vocab/core/records';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { cardStatusText } from '@/components/word/card-status';
+import { CardBack } from '@/components/word/CardBack';
+import { Headword } from '@/components/word/Headword';
+import { Steps } from '@/components/word/Steps';
+import { useWord } from '@/hooks/use-word';
+
+import { MasteredBadge } from './MasteredBadge';
+
+interface Props {
+  dealt: Word;
+  revealed: boolean;
+  /** The word that the last answer mastered. */
+  justMastered?: string;
+}
+
+export function Flashcard({ dealt, revealed, justMastered }: Props) {
+  // The card may have been written or edited since the round began.
+  const word = useWord(dealt.id).data ?? dealt;
+  const status = word.card.definitions.length === 0 && cardStatusText(word);
+  return (
+    <Page>
+      <Steps progress={dealt} />
+      {!revealed && justMastered !== undefined && <MasteredBadge headword={justMastered} />}
+      <View className={revealed ? 'pt-2' : 'grow justify-center gap-4 rounded-card bg-card p-4'}>
+        <Headword word={word} />
+        {!revealed && (
+          <Txt tone="support" className="text-center">
+            {dealt.stage === 'new'
+              ? 'A new word. Do you know what it means?'
+              : 'Do you remember what it means?'}
+          </Txt>
+        )}
+      </View>
+      {revealed && !!status && <Notice text={status} />}
+      {revealed && <CardBack word={word} />}
+    </Page>
+  );
+}

@@ -1,0 +1,12 @@
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+
+import { ReminderExport } from './ReminderExport';
+
+export function ScheduleScreen() {
+  return (
+    <Screen header={<Header title="Schedule" />}>
+      <ReminderExport />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+
+import { Panel } from '@/components/ui/Panel';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Txt } from '@/components/ui/Txt';
+
+import type { PlotProps } from './Plot';
+
+const Plot = lazy(() => import('./Plot'));
+const HEIGHT = 150;
+
+export function Chart({ title, empty, ...plot }: PlotProps & { title: string; empty: string }) {
+  const [width, setWidth] = useState(0);
+  const measured = plot.points.filter(({ value }) => value !== null);
+  const hasData = plot.shape === 'bars' ? measured.some(({ value }) => value) : measured.length > 0;
+  return (
+    <Panel>
+      <Txt kind="button">{title}</Txt>
+      {hasData ? (
+        <View
+          accessible
+          role="img"
+          aria-label={`${title}. ${measured.map(({ label, value }) => `${label}: ${value}`).join(', ')}`}
+          style={{ height: HEIGHT }}
+          onLayout={({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)}
+        >
+          <View aria-hidden className="pointer-events-none">
+            <Suspense fallback={<Skeleton />}>
+              {width > 0 && <Plot {...plot} width={width} height={HEIGHT} />}
+            </Suspense>
+          </View>
+        </View>
+      ) : (
+        <Txt kind="small">{empty}</Txt>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,2 @@
+// A browser resizes the page for its keyboard by itself.
+export { Fragment as KeyboardRoot, Fragment as KeyboardSafe } from 'react';

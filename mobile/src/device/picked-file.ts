@@ -1,0 +1,6 @@
+export interface PickedFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+  text(): Promise<string>;
+}

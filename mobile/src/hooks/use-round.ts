@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { RoundSource } from '@/services/review';
+import { createRound } from '@/services/review-round';
+
+import { showFailure } from './notices';
+
+export type Round = ReturnType<typeof useRound>;
+
+export function useRound(source: RoundSource) {
+  const [round] = useState(() => createRound(source));
+  useEffect(() => void round.start().catch(showFailure), [round]);
+  return {
+    ...useStore(round.store),
+    reveal: round.reveal,
+    start: () => round.start().catch(showFailure),
+    answer: (correct: boolean) => round.answer(correct).catch(showFailure),
+    undo: () => round.undo().catch(showFailure),
+  };
+}

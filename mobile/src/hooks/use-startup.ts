@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import { applyTheme } from '@/device/appearance';
+import { startBackgroundWork } from '@/services/background';
+import { watchClock } from '@/services/clock';
+import { onCommit, openLearnerData, type StartupFault } from '@/services/startup';
+import { useSettings } from '@/state/settings';
+
+import { queryClient } from './use-stored';
+
+// Long enough for the first screen to be drawn.
+const BACKGROUND_DELAY_MS = 300;
+
+export function useStartup() {
+  const [status, setStatus] = useState<StartupFault | 'opening' | 'ready'>('opening');
+  const theme = useSettings((settings) => settings.theme);
+  const open = async () => setStatus((await openLearnerData()) ?? 'ready');
+
+  useEffect(() => applyTheme(theme), [theme]);
+  useEffect(watchClock, []);
+  useEffect(() => void openLearnerData().then((fault) => setStatus(fault ?? 'ready')), []);
+
+  useEffect(() => {
+    if (status !== 'ready') {
+      return;
+    }
+    const stops = [onCommit(() => void queryClient.invalidateQueries())];
+    const timer = setTimeout(() => stops.push(startBackgroundWork()), BACKGROUND_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      stops.forEach((stop) => stop());
+      queryClient.clear();
+    };
+  }, [status]);
+
+  return { status, open };
+}

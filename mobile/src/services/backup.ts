@@ -1,0 +1,64 @@
+import { readBackup, writeBackup, type Backup } from '@vocab/core/backup-file';
+import { LearnerError } from '@vocab/core/learner-error';
+import { preferencesSchema } from '@vocab/core/records';
+import { dayAt } from '@vocab/core/study-day';
+import { counted, longDate } from '@vocab/core/wording';
+
+import { now, timeZone } from '@/device/clock';
+import { offerFile, pickFile } from '@/device/files';
+import { useSettings } from '@/state/settings';
+import { signal } from '@/state/signals';
+import { mergeRecords, readRecords, removeRecords } from '@/storage/all-records';
+import { read, write } from '@/storage/database';
+import { storeSettings } from '@/storage/settings';
+
+import { saveSettings } from './settings';
+
+const MAX_BACKUP_MB = 400;
+
+export async function saveBackup(): Promise<void> {
+  const { at, day } = now();
+  // Parsing keeps the preferences and drops whatever belongs to this device.
+  const settings = preferencesSchema.parse(useSettings.getState());
+  const text = writeBackup({ createdAt: new Date(at).toISOString(), settings, ...(await read(readRecords)) });
+  await offerFile(`vocabulary-backup-${day}.json`, 'application/json', text);
+  await saveSettings({ lastBackupAt: at, backupTipSeen: true });
+}
+
+/** Lets the learner pick a file and checks the whole of it. Null where they cancel. */
+export async function chooseBackup(): Promise<Backup | null> {
+  const file = await pickFile();
+  if (!file) {
+    return null;
+  }
+  if (file.size > MAX_BACKUP_MB * 1024 * 1024) {
+    throw new LearnerError(`This file is over ${MAX_BACKUP_MB} MB, which is too large to restore.`);
+  }
+  const result = readBackup(await file.text());
+  if ('fault' in result) {
+    throw new LearnerError(result.fault);
+  }
+  return result.backup;
+}
+
+/** Merging keeps this device's settings. */
+export function restoreBackup(backup: Backup, mode: 'merge' | 'replace'): Promise<void> {
+  return write(async (tx) => {
+    if (mode === 'replace') {
+      await removeRecords(tx.db);
+    }
+    await mergeRecords(tx, backup);
+    await storeSettings(
+      tx,
+      { ...(mode === 'replace' && backup.settings), onboarded: true, backupTipSeen: true },
+      now().at,
+    );
+    tx.afterCommit(() => signal('cards-wanted'));
+  });
+}
+
+export function describeBackup({ createdAt, lists, words, reviews }: Backup): string {
+  const made = longDate(dayAt(Date.parse(createdAt), timeZone()));
+  const holds = `${counted(lists.length, 'list')}, ${counted(words.length, 'word')} and ${counted(reviews.length, 'answer')}`;
+  return `This backup, made on ${made}, holds ${holds}.`;
+}

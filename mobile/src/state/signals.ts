@@ -1,0 +1,13 @@
+// Lets a use case nudge the background work without loading it, which keeps the network code out of the first load.
+type Signal = 'cards-wanted';
+
+const listeners = new Map<() => void, Signal>();
+
+export function signal(name: Signal): void {
+  listeners.forEach((wanted, listener) => wanted === name && listener());
+}
+
+export function onSignal(name: Signal, listener: () => void): () => void {
+  listeners.set(listener, name);
+  return () => listeners.delete(listener);
+}

@@ -1,0 +1,68 @@
+// Everything that the learner owns at once, for backup, restore and delete-all.
+import type { Backup } from '@vocab/core/backup-file';
+import { contentSchema, progressSchema } from '@vocab/core/records';
+import { getTableColumns, gt, sql } from 'drizzle-orm';
+
+import { insertRows } from './bulk';
+import type { Db, Tx } from './database';
+import { attempts, dayTotals, dueTotals, lists, reviews, words } from './schema';
+import { insertWords, selectWords } from './words';
+
+export type Records = Pick<Backup, 'lists' | 'words' | 'reviews' | 'attempts'>;
+
+const PAGE = 5000;
+
+async function paged<Row extends { id: string }>(pageAfter: (id: string) => Promise<Row[]>): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (;;) {
+    const page = await pageAfter(rows.at(-1)?.id ?? '');
+    rows.push(...page);
+    if (page.length < PAGE) {
+      return rows;
+    }
+  }
+}
+
+export async function readRecords(db: Db): Promise<Records> {
+  return {
+    lists: await db.select().from(lists).orderBy(lists.id),
+    words: await paged((id) => selectWords(db).where(gt(words.id, id)).orderBy(words.id).limit(PAGE)),
+    reviews: await paged((id) =>
+      db.select().from(reviews).where(gt(reviews.id, id)).orderBy(reviews.id).limit(PAGE),
+    ),
+    attempts: await db.select().from(attempts).orderBy(attempts.id),
+  };
+}
+
+/** Takes each of these fields from the incoming word where its stamp is the later one. */
+function laterWins(fields: string[], stamp: string): string[] {
+  return Object.entries(getTableColumns(words))
+    .filter(([field]) => field !== 'id' && fields.includes(field))
+    .map(([, { name }]) => `"${name}" = iif(excluded.${stamp} > ${stamp}, excluded."${name}", "${name}")`);
+}
+
+/** Adds what is missing. Where both sides have a record the later one stays, content and progress apart. */
+export async function mergeRecords(tx: Tx, records: Records): Promise<void> {
+  const wordUpdates = [
+    ...laterWins([...Object.keys(contentSchema.shape), 'key'], words.contentAt.name),
+    ...laterWins(Object.keys(progressSchema.shape), words.progressAt.name),
+  ];
+  await insertRows(
+    tx.db,
+    lists,
+    records.lists,
+    sql`ON CONFLICT DO UPDATE SET name = excluded.name, updated_at = excluded.updated_at
+      WHERE excluded.updated_at > updated_at`,
+  );
+  await insertWords(tx.db, records.words, sql.raw(`ON CONFLICT DO UPDATE SET ${wordUpdates.join(', ')}`));
+  await insertRows(tx.db, reviews, records.reviews, sql`ON CONFLICT DO NOTHING`);
+  await insertRows(tx.db, attempts, records.attempts, sql`ON CONFLICT DO NOTHING`);
+  records.lists.forEach((list) => tx.observeStamp(list.updatedAt));
+  records.words.forEach((word) => tx.observeStamp(Math.max(word.contentAt, word.progressAt)));
+}
+
+export async function removeRecords(db: Db): Promise<void> {
+  for (const table of [lists, reviews, attempts, dueTotals, dayTotals]) {
+    await db.delete(table);
+  }
+}

@@ -1,0 +1,82 @@
+import { headwordKey } from '@vocab/core/headword';
+import type { Word } from '@vocab/core/records';
+import type { Stage } from '@vocab/core/schedule';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import { among, insertRows } from './bulk';
+import type { Db } from './database';
+import { lists, words } from './schema';
+
+const { key: _key, ...wordColumns } = getTableColumns(words);
+
+export function selectWords(db: Db) {
+  return db.select(wordColumns).from(words);
+}
+
+export async function wordById(db: Db, id: string): Promise<Word | null> {
+  return (await selectWords(db).where(eq(words.id, id)).get()) ?? null;
+}
+
+export function wordsByIds(db: Db, ids: string[]): Promise<Word[]> {
+  return selectWords(db).where(among(words.id, ids));
+}
+
+export type WordFilter = Stage | 'failed' | 'all';
+
+export function wordsInList(
+  db: Db,
+  listId: string,
+  filter: WordFilter,
+  search: string,
+  limit: number,
+): Promise<Word[]> {
+  const wanted = headwordKey(search);
+  return selectWords(db)
+    .where(
+      and(
+        eq(words.listId, listId),
+        filter === 'all' ? undefined : eq(filter === 'failed' ? words.enrichStatus : words.stage, filter),
+        wanted ? sql`(instr(${words.key}, ${wanted}) OR instr(lower(${words.note}), ${wanted}))` : undefined,
+      ),
+    )
+    .orderBy(words.position)
+    .limit(limit);
+}
+
+/** Where the learner already has each of these headwords. */
+export function listsHolding(db: Db, headwords: string[]) {
+  return db
+    .select({ key: words.key, listId: words.listId, listName: lists.name })
+    .from(words)
+    .innerJoin(lists, eq(lists.id, words.listId))
+    .where(among(words.key, headwords.map(headwordKey)));
+}
+
+export async function keysOfList(db: Db, listId: string): Promise<string[]> {
+  const rows = await db.select({ key: words.key }).from(words).where(eq(words.listId, listId));
+  return rows.map((row) => row.key);
+}
+
+export function mostLapsedWords(db: Db, limit: number): Promise<Word[]> {
+  return selectWords(db)
+    .where(sql`${words.lapses} > 0`)
+    .orderBy(desc(words.lapses))
+    .limit(limit);
+}
+
+export function insertWords(db: Db, added: Word[], onConflict?: SQL): Promise<void> {
+  const rows = added.map((word) => ({ ...word, key: headwordKey(word.headword) }));
+  return insertRows(db, words, rows, onConflict);
+}
+
+export async function updateWord(db: Db, id: string, patch: Partial<Word>): Promise<void> {
+  const key = patch.headword && headwordKey(patch.headword);
+  await db
+    .update(words)
+    .set({ ...patch, key })
+    .where(eq(words.id, id));
+}
+
+export async function removeWord(db: Db, id: string): Promise<void> {
+  await db.delete(words).where(eq(words.id, id));
+}
