@@ -17,7 +17,6 @@ if (!variant) {
 }
 
 const appId = `${process.env.APP_ID ?? 'app.aivocabulary.learning'}${variant.suffix}`;
-const microphonePermission = 'The microphone is used to score your pronunciation while you hold the button.';
 
 const config: ExpoConfig = {
   name: `AI Vocabulary${variant.label}`,
@@ -31,6 +30,9 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -41,28 +43,24 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   extra: { apiBaseUrl: process.env.API_URL },
   plugins: [
+    // First, so that it has the last word: config plugins run in reverse order.
+    './plugins/keep-data-on-device',
     'expo-router',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: light.fill }],
-    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
         cameraPermission: 'The camera is used to photograph a word list.',
         photosPermission: 'Choose a photo of a word list to import.',
-        // Setting this to false would take the microphone from speech recognition too.
-        microphonePermission,
+        microphonePermission: false,
       },
     ],
     [
       'expo-calendar',
       {
-        calendarPermission: 'Your daily study time is added to the calendar that you choose.',
+        calendarPermission: 'Your study plan is added to your calendar when you ask.',
         remindersPermission: 'Words that are due for review are added to your reminders.',
       },
-    ],
-    [
-      'expo-speech-recognition',
-      { microphonePermission, speechRecognitionPermission: 'Speech recognition checks which word you said.' },
     ],
   ],
 };

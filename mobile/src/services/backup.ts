@@ -50,7 +50,12 @@ export function restoreBackup(backup: Backup, mode: 'merge' | 'replace'): Promis
     await mergeRecords(tx, backup);
     await storeSettings(
       tx,
-      { ...(mode === 'replace' && backup.settings), onboarded: true, backupTipSeen: true },
+      {
+        ...(mode === 'replace' && backup.settings),
+        onboarded: true,
+        backupTipSeen: true,
+        cardOffer: 'restored',
+      },
       now().at,
     );
     tx.afterCommit(() => signal('cards-wanted'));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice, PermissionNotice } from '@/components/ui/Notice';
@@ -24,8 +24,8 @@ export function PhotoTab({ onRead }: { onRead(text: string): Promise<void> }) {
   }
   const start = (source: PhotoSource) => readFrom(source).catch((error) => setProblem(messageOf(error)));
 
-  const resume = useEffectEvent(() => void start('interrupted'));
-  useEffect(() => resume(), []);
+  const resume = useRef(start);
+  useEffect(() => void resume.current('interrupted'), []);
 
   return (
     <>

@@ -21,8 +21,7 @@ export function DataRows() {
   const deleteAll = useAction(async () => {
     const confirmed = await ask({
       title: 'Delete all data?',
-      message:
-        'Your lists, words, history and settings go for good, with any cloud copy and the reminders that this app made.',
+      message: 'Your lists, words, history and settings go for good, with the reminders that this app made.',
       options: ['Delete everything'],
       destructive: 'Delete everything',
     });

@@ -20,7 +20,7 @@ export function ProRows() {
         <ButtonRow
           icon="star"
           label="Get Pro"
-          detail="Unlimited imports, sync and reports"
+          detail="Unlimited imports and detailed reports"
           onPress={() => router.push('/paywall')}
         />
       )}

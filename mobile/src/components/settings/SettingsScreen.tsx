@@ -28,11 +28,7 @@ export function SettingsScreen() {
       <Section title="Study">
         <StudyPlanRows />
         <RowGroup>
-          <ButtonRow
-            icon="calendar"
-            label="Reminders and calendar"
-            onPress={() => router.push('/schedule')}
-          />
+          <ButtonRow icon="calendar" label="Reminders" onPress={() => router.push('/schedule')} />
         </RowGroup>
       </Section>
       <Section title="Look and feel">
@@ -52,14 +48,13 @@ export function SettingsScreen() {
           />
         </RowGroup>
       </Section>
-      <Section title="Pro and sync">
+      <Section title="Pro">
         <ProRows />
       </Section>
       <Section title="Your data">
         <DataRows />
         <Txt kind="caption">
-          Your words stay on this device unless you turn on sync. To move to a new phone, back up to a file
-          and restore it there.
+          Your words stay on this device. To move to a new phone, back up to a file and restore it there.
         </Txt>
       </Section>
     </Screen>

@@ -14,11 +14,15 @@ export async function upgradeBasicCards(): Promise<void> {
   const { library, model } = await askHealth();
   const { at, day } = now();
   const cardOffer = model ? `${library} ${day}` : library;
-  if (cardOffer === useSettings.getState().cardOffer) {
+  const previous = useSettings.getState().cardOffer;
+  if (cardOffer === previous) {
     return;
   }
   await write(async (tx) => {
-    await requeueBasic(tx.db);
+    // With no earlier offer, the cards have only just come from this one.
+    if (previous !== null) {
+      await requeueBasic(tx.db);
+    }
     await storeSettings(tx, { cardOffer }, at);
   });
   signal('cards-wanted');
