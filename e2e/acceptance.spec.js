@@ -112,6 +112,7 @@ test('check 11: theme and haptics', async ({ page }) => {
   await page.addInitScript(() => (navigator.vibrate = window.recordPulse));
   await importWords(page, 'apple, banana');
   await page.goto('/learn');
+  pulses.length = 0;
   await answer(page, 'Knew it');
   await expect.poll(() => pulses.length).toBe(2);
 

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import {
   answer,
   button,
+  choose,
   chooseFile,
   download,
   importWords,
@@ -117,7 +118,7 @@ test('a misspelling is fixed with one tap, and an edit stays until Regenerate', 
   await page.reload();
   await expect(page.getByText('My own hook')).toBeVisible();
   await tap(page, 'Regenerate');
-  await tap(page, 'Replace');
+  await choose(page, 'Replace');
   await expect(page.getByText('My own hook')).toBeHidden();
 });
 
@@ -129,11 +130,11 @@ test('a backup brings everything back after Delete all data', async ({ page }) =
   await page.goto('/settings');
   const backup = await download(page, 'Back up to a file');
   await tap(page, 'Delete all data');
-  await tap(page, 'Delete everything');
+  await choose(page, 'Delete everything');
   await expect(page.getByText('All data deleted')).toBeVisible();
   await chooseFile(page, 'Restore a backup', backup);
   await expect(page.getByText('holds 1 list, 2 words and 1 answer')).toBeVisible();
-  await tap(page, 'Replace my words');
+  await choose(page, 'Replace my words');
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.goto('/');
   await expect(page.getByTestId('streak')).toHaveText('1');
@@ -153,7 +154,7 @@ test('a list is renamed by a swipe and deleted from its menu', async ({ page }) 
   await page.getByLabel('List name').fill('Fruit');
   await tap(page, 'Save');
   await tap(page, 'Options for Fruit');
-  await tap(page, 'Delete list');
-  await tap(page, 'Delete$');
+  await choose(page, 'Delete list');
+  await choose(page, 'Delete');
   await expect(page.getByText('No lists yet')).toBeVisible();
 });

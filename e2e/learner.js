@@ -4,6 +4,15 @@ export const button = (page, name) => page.getByRole('button', { name: new RegEx
 export const tap = (page, name) => button(page, name).click();
 export const visibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
+/** An action sheet ignores taps while it slides in. */
+export async function choose(page, option) {
+  const choice = page.getByRole('button', { name: option, exact: true });
+  await expect(async () => {
+    await choice.click();
+    await expect(choice).toBeHidden({ timeout: 3000 });
+  }).toPass();
+}
+
 export async function onboard(page) {
   await page.goto('/');
   for (const name of ['Next', 'Next', 'Next', 'Get started']) {

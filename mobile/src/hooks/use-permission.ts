@@ -24,5 +24,5 @@ export function usePermission(gate: PermissionGate) {
     return answer === 'granted';
   }
 
-  return { denied: permission === 'denied', request };
+  return { granted: permission === 'granted', denied: permission === 'denied', request };
 }

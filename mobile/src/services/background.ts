@@ -5,6 +5,7 @@ import { keepStorage } from '@/device/storage-access';
 import { onSignal } from '@/state/signals';
 import { onCommit } from '@/storage/database';
 
+import { refreshDailyNotification } from './daily-notification';
 import { startEnrichmentQueue } from './enrichment/queue';
 import { upgradeBasicCards } from './enrichment/upgrade';
 import { tidyReminders } from './reminders';
@@ -12,7 +13,7 @@ import { tidyReminders } from './reminders';
 const SETTLE_MS = 1500;
 
 /** Each of these makes something outside the database agree with it, and is safe to run at any time. */
-const MIRRORS = [tidyReminders];
+const MIRRORS = [tidyReminders, refreshDailyNotification];
 
 // Nobody is waiting on these jobs, and each is tried again at the next change or return to the app.
 function quietly(job: () => Promise<void>): void {

@@ -5,6 +5,7 @@ import { StudyPlanRows } from '@/components/settings/StudyPlanRows';
 import { Button, TextButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
+import { notificationPermission } from '@/device/notification';
 import { useAction } from '@/hooks/use-action';
 import { useRestore } from '@/hooks/use-backup';
 import { saveSettings } from '@/services/settings';
@@ -32,7 +33,10 @@ const PANELS = [
 
 export function OnboardingScreen() {
   const [index, setIndex] = useState(0);
-  const finish = useAction(() => saveSettings({ onboarded: true }));
+  const finish = useAction(async () => {
+    await notificationPermission?.request();
+    await saveSettings({ onboarded: true });
+  });
   const restore = useRestore();
   const { title, text, Picture } = PANELS[index] ?? PANELS[0];
 

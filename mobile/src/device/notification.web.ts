@@ -1,0 +1,5 @@
+import type * as Native from './notification';
+
+export const notificationPermission: typeof Native.notificationPermission = null;
+
+export const setDailyNotification: typeof Native.setDailyNotification = async () => undefined;
