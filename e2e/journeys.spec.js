@@ -158,3 +158,18 @@ test('a list is renamed by a swipe and deleted from its menu', async ({ page }) 
   await choose(page, 'Delete');
   await expect(page.getByText('No lists yet')).toBeVisible();
 });
+
+test('a photo and a UTF-16 file each reach the preview', async ({ page }) => {
+  await page.goto('/import');
+  await page.getByRole('tab', { name: 'Photo' }).click();
+  await chooseFile(page, 'Choose a photo', 'server/test/photo/two-columns.png');
+  await expect(button(page, 'Confirm \\d+ words')).toBeEnabled({ timeout: 60_000 });
+
+  await tap(page, 'Back');
+  await page.getByRole('tab', { name: 'Text' }).click();
+  const buffer = Buffer.from('\ufeffcafé\t咖啡馆\r\nlantern\t灯笼\r\n', 'utf16le');
+  await chooseFile(page, 'Open a file', { name: 'Unit 2.txt', mimeType: 'text/plain', buffer });
+  await choose(page, 'Replace');
+  await expect(page.getByTestId('preview-row')).toHaveText(['café咖啡馆', 'lantern灯笼']);
+  await expect(page.getByLabel('List name')).toHaveValue('Unit 2');
+});

@@ -14,4 +14,4 @@ config.cacheVersion = createHash('sha256')
   .update(JSON.stringify(getConfig(__dirname).exp))
   .digest('hex');
 
-module.exports = withNativewind(config, { inlineRem: 16, disableTypeScriptGeneration: true });
+module.exports = withNativewind(config, { disableTypeScriptGeneration: true });

@@ -3,16 +3,20 @@
 @import 'nativewind/theme';
 @config '../../tailwind.config.js';
 
+/* Sizes are in px, since a rem is 14 on a phone and 16 in a browser. */
 @theme {
+  --spacing: 4px;
+  --radius-sm: 4px;
+  --radius-lg: 8px;
   --text-*: initial;
-  --text-tiny: 0.75rem;
-  --text-small: 0.8125rem;
-  --text-body: 0.9375rem;
-  --text-button: 1rem;
-  --text-lead: 1.0625rem;
-  --text-title: 1.25rem;
-  --text-figure: 1.625rem;
-  --text-display: 2.125rem;
+  --text-tiny: 12px;
+  --text-small: 13px;
+  --text-body: 15px;
+  --text-button: 16px;
+  --text-lead: 17px;
+  --text-title: 20px;
+  --text-figure: 26px;
+  --text-display: 34px;
   --radius-card: 10px;
   --animate-arrive: arrive 320ms ease-out;
 

@@ -1,15 +1,16 @@
 import { Text, type TextProps } from 'react-native';
 
+// Line heights are for the browser only: on a phone NativeWind multiplies them by the font size twice.
 const KINDS = {
   display: ['text-display font-bold', 'heading'],
   figure: ['text-figure font-bold', 'heading'],
   title: ['text-title font-bold', 'heading'],
   lead: ['text-lead font-semibold', 'heading'],
-  meaning: ['text-lead leading-[1.4]', 'heading'],
+  meaning: ['text-lead web:leading-[1.4]', 'heading'],
   button: ['text-button font-semibold', 'heading'],
   row: ['text-body', 'heading'],
-  body: ['text-body leading-[1.4]', 'reading'],
-  small: ['text-small leading-[1.4]', 'support'],
+  body: ['text-body web:leading-[1.4]', 'reading'],
+  small: ['text-small web:leading-[1.4]', 'support'],
   action: ['text-small font-semibold', 'link'],
   label: ['text-tiny font-semibold uppercase tracking-[0.5px]', 'caption'],
   caption: ['text-tiny', 'caption'],
