@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +20,9 @@ export function useSheet() {
   const colours = useColours();
   const userInterfaceStyle = useScheme();
   const { bottom } = useSafeAreaInsets();
+  // The answer waits for the render that removes the sheet. Asked any sooner, a second question is dropped.
+  const [closing, setClosing] = useState<{ answer(): void } | null>(null);
+  useEffect(() => closing?.answer(), [closing]);
 
   return <Option extends string>({ title, message, options, destructive }: Question<Option>) =>
     new Promise<Option | undefined>((resolve) => {
@@ -53,7 +57,7 @@ export function useSheet() {
           if (chosen) {
             haptic('tick');
           }
-          resolve(chosen);
+          setClosing({ answer: () => resolve(chosen) });
         },
       );
     });
