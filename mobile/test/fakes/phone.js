@@ -1,0 +1,50 @@
+// The state of the phone that every fake native module reads.
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+export const GRANTED = { granted: true, canAskAgain: true };
+export const DENIED = { granted: false, canAskAgain: false };
+
+export const phone = {};
+
+export function newPhone() {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'vocab-phone-'));
+  ['databases', 'cache'].forEach((name) => fs.mkdirSync(path.join(folder, name)));
+  Object.assign(phone, {
+    folder,
+    zone: 'UTC',
+    calendarSystem: 'gregory',
+    camera: GRANTED,
+    calendarAccess: GRANTED,
+    notificationAccess: GRANTED,
+    notifications: new Map(),
+    vibrations: [],
+    pickedFile: null,
+    sharedFile: null,
+    calendars: [{ id: 'personal', name: 'Personal', ownerAccount: 'learner', allowsModifications: true }],
+    defaultCalendar: 'personal',
+    calendarItems: [],
+    /** Called before each SQL statement and calendar change. It may throw. */
+    beforeStep: () => undefined,
+  });
+}
+
+export const discardPhone = () => fs.rmSync(phone.folder, { recursive: true });
+
+/** Fails the nth step from now, once. The result says whether that step was reached. */
+export function failStep(nth, message = 'disk I/O error') {
+  const fault = { reached: false };
+  let steps = 0;
+  phone.beforeStep = () => {
+    if (++steps === nth) {
+      fault.reached = true;
+      throw new Error(message);
+    }
+  };
+  return fault;
+}
+
+export function stopFailing() {
+  phone.beforeStep = () => undefined;
+}

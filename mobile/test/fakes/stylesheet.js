@@ -1,0 +1,1 @@
+// Class names are not resolved in these tests; the browser tests cover the look.
