@@ -1,3 +1,5 @@
+import ICAL from 'ical.js';
+
 import { offerFile } from './files';
 
 export interface CalendarItem {
@@ -8,7 +10,6 @@ export interface CalendarItem {
 
 /** Offers the items as an .ics file. */
 export async function offerCalendarFile(name: string, items: CalendarItem[]): Promise<void> {
-  const { default: ICAL } = await import('ical.js');
   const header = [
     ['version', {}, 'text', '2.0'],
     ['prodid', {}, 'text', '-//AI Vocabulary Learning//EN'],

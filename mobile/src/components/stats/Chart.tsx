@@ -7,7 +7,11 @@ import { Txt } from '@/components/ui/Txt';
 
 import type { PlotProps } from './Plot';
 
-const Plot = lazy(() => import('./Plot'));
+function Unavailable() {
+  return <Txt kind="small">Charts could not be loaded. Reconnect, then reload the page.</Txt>;
+}
+
+const Plot = lazy(() => import('./Plot').catch(() => ({ default: Unavailable })));
 const HEIGHT = 150;
 
 export function Chart({ title, empty, ...plot }: PlotProps & { title: string; empty: string }) {
