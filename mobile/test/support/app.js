@@ -2,7 +2,9 @@ import path from 'node:path';
 
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { now } from '@/device/clock';
 import { saveSettings } from '@/services/settings';
+import { useClock } from '@/state/clock';
 
 import { launch } from './learner';
 
@@ -20,6 +22,7 @@ export async function openApp(initialUrl = '/') {
   renderRouter(ROUTES, { initialUrl });
   // Rendering installs fresh fake timers, which start from the real time.
   jest.setSystemTime(time);
+  act(() => useClock.setState(now()));
   await wait();
 }
 
