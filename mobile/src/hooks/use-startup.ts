@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { applyTheme } from '@/device/appearance';
 import { startBackgroundWork } from '@/services/background';
@@ -14,11 +14,11 @@ const BACKGROUND_DELAY_MS = 300;
 export function useStartup() {
   const [status, setStatus] = useState<StartupFault | 'opening' | 'ready'>('opening');
   const theme = useSettings((settings) => settings.theme);
-  const open = async () => setStatus((await openLearnerData()) ?? 'ready');
+  const open = useCallback(() => openLearnerData().then((fault) => setStatus(fault ?? 'ready')), []);
 
   useEffect(() => applyTheme(theme), [theme]);
   useEffect(watchClock, []);
-  useEffect(() => void openLearnerData().then((fault) => setStatus(fault ?? 'ready')), []);
+  useEffect(() => void open(), [open]);
 
   useEffect(() => {
     if (status !== 'ready') {

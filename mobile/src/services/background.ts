@@ -1,4 +1,4 @@
-// The work that runs by itself while the app is open. It loads after the first screen.
+// The work that runs by itself while the app is open. It starts after the first screen.
 import { onForeground } from '@/device/foreground';
 import { onReconnect } from '@/device/network';
 import { keepStorage } from '@/device/storage-access';

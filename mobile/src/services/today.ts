@@ -25,7 +25,6 @@ export function loadToday(day: Day) {
       ...totals,
       day,
       schedule,
-      run,
       unseen,
       accuracy,
       introduced,

@@ -1,4 +1,4 @@
-// Lets a use case nudge the background work without loading it, which keeps the network code out of the first load.
+// Lets a use case nudge the background work without importing it.
 type Signal = 'cards-wanted';
 
 const listeners = new Map<() => void, Signal>();
