@@ -18,6 +18,9 @@ if (!variant) {
 
 const appId = `${process.env.APP_ID ?? 'app.aivocabulary.learning'}${variant.suffix}`;
 
+// The image picker would take the microphone away from the whole app if it were told `false`.
+const microphonePermission = 'The microphone is used to score your pronunciation.';
+
 const config: ExpoConfig = {
   name: `AI Vocabulary${variant.label}`,
   slug: 'ai-vocabulary-learning',
@@ -52,9 +55,17 @@ const config: ExpoConfig = {
       {
         cameraPermission: 'The camera is used to photograph a word list.',
         photosPermission: 'Choose a photo of a word list to import.',
-        microphonePermission: false,
+        microphonePermission,
       },
     ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission,
+        speechRecognitionPermission: 'What you say is turned into text to score your pronunciation.',
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-calendar',
       {

@@ -19,6 +19,8 @@ interface DeviceSettings extends PlanState {
   reminderTag: string | null;
   lastBackupAt: number | null;
   backupTipSeen: boolean;
+  /** The learner has agreed that recordings may go to the platform's speech service. */
+  speechServiceAllowed: boolean;
 }
 
 export type Settings = Preferences & DeviceSettings;
@@ -41,6 +43,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderTag: null,
   lastBackupAt: null,
   backupTipSeen: false,
+  speechServiceAllowed: false,
 };
 
 /** A mirror of the settings table. Only storage writes it, after a commit, so a transaction can trust it. */

@@ -20,6 +20,7 @@ export function newPhone() {
     notificationAccess: GRANTED,
     notifications: new Map(),
     vibrations: [],
+    keychain: new Map(),
     pickedFile: null,
     sharedFile: null,
     calendars: [{ id: 'personal', name: 'Personal', ownerAccount: 'learner', allowsModifications: true }],

@@ -19,6 +19,8 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-calendar/build/ExpoCalendar', () => require('../fakes/calendar').nativeCalendar);
 jest.mock('expo-notifications', () => require('../fakes/notifications'));
+jest.mock('expo-secure-store', () => require('../fakes/secure-store'));
+jest.mock('expo-speech-recognition', () => require('../fakes/speech-recognition'));
 jest.mock('expo-file-system', () => require('../fakes/file-system'));
 jest.mock('expo-document-picker', () => require('../fakes/file-system'));
 jest.mock('expo-sharing', () => require('../fakes/file-system'));
