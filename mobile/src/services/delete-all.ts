@@ -4,7 +4,7 @@ import { scrubDatabase, write } from '@/storage/database';
 import { deleteFile, PRE_MIGRATION_FILE } from '@/storage/files';
 import { resetSettings } from '@/storage/settings';
 
-import { tidyReminders } from './reminders';
+import { refreshMirrors } from './mirrors';
 
 export async function deleteAllData(): Promise<void> {
   await write(async (tx) => {
@@ -15,5 +15,5 @@ export async function deleteAllData(): Promise<void> {
   await scrubDatabase();
   await deleteFile(PRE_MIGRATION_FILE);
   clearCachedFiles();
-  await tidyReminders();
+  await refreshMirrors();
 }
