@@ -3,6 +3,8 @@ import type { PlanState } from '@vocab/core/plan';
 import type { Preferences } from '@vocab/core/records';
 import { create } from 'zustand';
 
+import type { Account, CloudCopy } from './sync';
+
 export interface ImportDraft {
   name: string;
   text: string;
@@ -15,12 +17,21 @@ interface DeviceSettings extends PlanState {
   importDraft: ImportDraft;
   /** What the server could offer when basic cards were last asked for. */
   cardOffer: string | null;
-  /** Marks this device's reminders. Null until the first is made. */
+  /** Marks this device's reminders and daily event. Null until the first is made. */
   reminderTag: string | null;
+  calendarSyncOn: boolean;
+  calendarId: string | null;
+  /** The daily event's series, which a search would miss in a hidden Android calendar. */
+  calendarEventId: string | null;
   lastBackupAt: number | null;
   backupTipSeen: boolean;
   /** The learner has agreed that recordings may go to the platform's speech service. */
   speechServiceAllowed: boolean;
+  account: Account | null;
+  /** The cloud copy that this device's words belong to. It outlasts signing out. */
+  syncLink: CloudCopy | null;
+  /** The server's time of the last change pulled. */
+  syncSince: string | null;
 }
 
 export type Settings = Preferences & DeviceSettings;
@@ -41,9 +52,15 @@ export const DEFAULT_SETTINGS: Settings = {
   importDraft: { name: '', text: '', source: 'text' },
   cardOffer: null,
   reminderTag: null,
+  calendarSyncOn: false,
+  calendarId: null,
+  calendarEventId: null,
   lastBackupAt: null,
   backupTipSeen: false,
   speechServiceAllowed: false,
+  account: null,
+  syncLink: null,
+  syncSince: null,
 };
 
 /** A mirror of the settings table. Only storage writes it, after a commit, so a transaction can trust it. */
