@@ -9,7 +9,7 @@ import { STAGES, STEP_DAYS, type Progress } from './schedule';
 
 const id = z.uuid();
 const whole = z.int().nonnegative();
-const time = whole.max(Date.UTC(9999, 0));
+export const timeSchema = whole.max(Date.UTC(9999, 0));
 const day = z.iso.date();
 const step = whole.max(STEP_DAYS.length);
 
@@ -17,8 +17,8 @@ export const listSchema = z.object({
   id,
   name: z.string().refine((name) => listNameFault(name) === null),
   source: z.enum(['text', 'photo', 'manual']),
-  createdAt: time,
-  updatedAt: time,
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
 });
 export type WordList = z.infer<typeof listSchema>;
 
@@ -28,7 +28,7 @@ export const contentSchema = z.object({
   headword: headwordSchema,
   /** Import order, across all lists. */
   position: whole,
-  createdAt: time,
+  createdAt: timeSchema,
   note: z.string().max(MAX_NOTE_LENGTH).nullable(),
   card: cardSchema,
   edited: z.array(z.enum(EDITABLE_FIELDS)).max(EDITABLE_FIELDS.length),
@@ -37,7 +37,7 @@ export const contentSchema = z.object({
   failure: z
     .object({ cause: z.enum(['unknown', 'error']), suggestions: z.array(headwordSchema).max(10) })
     .nullable(),
-  contentAt: time,
+  contentAt: timeSchema,
 });
 export type WordContent = z.infer<typeof contentSchema>;
 
@@ -45,12 +45,12 @@ export const progressSchema = z
   .object({
     stage: z.enum(STAGES),
     step,
-    firstCorrectAt: time.nullable(),
+    firstCorrectAt: timeSchema.nullable(),
     firstCorrectDay: day.nullable(),
     dueDay: day.nullable(),
     masteredDay: day.nullable(),
     lapses: whole,
-    progressAt: time,
+    progressAt: timeSchema,
   })
   .refine((word) => (word.stage === 'learning') === (word.dueDay !== null)) satisfies z.ZodType<Progress>;
 
@@ -60,25 +60,25 @@ export type Word = z.infer<typeof wordSchema>;
 export const reviewSchema = z.object({
   id,
   wordId: id,
-  at: time,
+  at: timeSchema,
   day,
   correct: z.boolean(),
   stepBefore: step,
   /** The word's first answer, which counts toward the daily goal. */
   introduced: z.boolean(),
-  updatedAt: time,
+  updatedAt: timeSchema,
 });
 export type Review = z.infer<typeof reviewSchema>;
 
 export const attemptSchema = z.object({
   id,
   wordId: id,
-  at: time,
+  at: timeSchema,
   day,
   transcript: z.string().max(MAX_TRANSCRIPT_LENGTH),
   score: whole.max(100),
   phonemes: z.array(phonemeSchema).max(200).nullable(),
-  updatedAt: time,
+  updatedAt: timeSchema,
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 
+import { createAccountRoutes } from './accounts/routes';
+import { createCodeSender } from './accounts/send-code';
 import { createAiRoutes } from './ai-routes';
 import type { Database } from './db/database';
 import { allowLocalOrigins, noStore, securityHeaders } from './http/headers';
@@ -11,6 +13,7 @@ import { createWebAppRoutes } from './http/web-app';
 import { logFailure } from './log-failure';
 import { PACKAGE_ROOT } from './package-root';
 import type { Settings } from './settings';
+import { createSyncRoutes } from './sync/routes';
 
 const API_PATHS = ['/health', '/ai/*', '/auth/*', '/sync/*'];
 
@@ -31,6 +34,8 @@ export function createApp(settings: Settings, db: Database): { routes: Hono; clo
 
   app.get('/health', (c) => c.json(ai.health));
   app.route('/', ai.routes);
+  app.route('/auth', createAccountRoutes(db, createCodeSender(settings)));
+  app.route('/sync', createSyncRoutes(db));
 
   // Whatever is left under the API's paths is not a route of the browser app.
   app.on('GET', API_PATHS, (c) => c.notFound());

@@ -42,6 +42,10 @@ const settingsSchema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').describe(
     'Mail server for sign-in codes; without one they are printed here',
   ),
+  MAIL_FROM: z
+    .email('must be an email address')
+    .optional()
+    .describe("Sender of those codes (no-reply at SMTP_URL's host)"),
   AI_STAND_IN: z
     .enum(['ok', 'slow', 'offline', 'error'], 'must be ok, slow, offline or error')
     .optional()

@@ -20,7 +20,15 @@ export async function readJson<Schema extends z.ZodType>(
   const body: unknown = await c.req.json().catch(() => {
     throw new HTTPException(400, { message: 'The request body is not valid JSON.' });
   });
-  const result = schema.safeParse(body);
+  return checked(body, schema);
+}
+
+export function readQuery<Schema extends z.ZodType>(c: Context, schema: Schema): z.output<Schema> {
+  return checked(c.req.query(), schema);
+}
+
+function checked<Schema extends z.ZodType>(input: unknown, schema: Schema): z.output<Schema> {
+  const result = schema.safeParse(input);
   if (!result.success) {
     const [issue] = result.error.issues;
     throw new HTTPException(400, { message: `${issue?.path.join('.') || 'body'}: ${issue?.message}` });

@@ -1,0 +1,19 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import { accounts } from '../accounts/tables';
+import type { Database } from '../db/database';
+import { records } from './tables';
+
+/** A wipe that is sent again, because its reply was lost, leaves alone what has been stored since. */
+export function wipeCloudCopy(db: Database, accountId: number, wipeId: string, at: number): Promise<void> {
+  return db.transaction(async (tx) => {
+    const wiped = await tx
+      .update(accounts)
+      .set({ generation: sql`greatest(${accounts.generation} + 1, ${at})`, lastWipe: wipeId, storedSize: 0 })
+      .where(and(eq(accounts.id, accountId), sql`${accounts.lastWipe} IS DISTINCT FROM ${wipeId}`))
+      .returning({ id: accounts.id });
+    if (wiped.length > 0) {
+      await tx.delete(records).where(eq(records.accountId, accountId));
+    }
+  });
+}
