@@ -23,6 +23,10 @@ export class ReplyError extends LearnerError {
   }
 }
 
+export function isRefusal(error: unknown, status: number): boolean {
+  return error instanceof ReplyError && error.status === status;
+}
+
 function retryAfterMs(header: unknown): number | null {
   if (typeof header !== 'string') {
     return null;

@@ -1,8 +1,11 @@
 import { chooseBackup, describeBackup, restoreBackup, saveBackup } from '@/services/backup';
+import { useSettings } from '@/state/settings';
 
 import { showDone } from './notices';
 import { useAction } from './use-action';
 import { useSheet } from './use-sheet';
+
+const SYNC_WARNING = ' Your other devices will follow when they sync.';
 
 export const useBackUp = () => useAction(saveBackup);
 
@@ -15,7 +18,7 @@ export function useRestore() {
     }
     const choice = await ask({
       title: 'Restore this backup?',
-      message: describeBackup(backup),
+      message: describeBackup(backup) + (useSettings.getState().syncLink ? SYNC_WARNING : ''),
       options: ['Merge with my words', 'Replace my words'],
       destructive: 'Replace my words',
     });

@@ -7,6 +7,7 @@ import { onSignal } from '@/state/signals';
 import { startEnrichmentQueue } from './enrichment/queue';
 import { upgradeBasicCards } from './enrichment/upgrade';
 import { watchMirrors } from './mirrors';
+import { startSync } from './sync/loop';
 
 // Nobody is waiting on these jobs, and each is tried again at the next change or return to the app.
 function quietly(job: () => Promise<void>): void {
@@ -15,14 +16,23 @@ function quietly(job: () => Promise<void>): void {
 
 export function startBackgroundWork(): () => void {
   const queue = startEnrichmentQueue(() => quietly(upgradeBasicCards));
+  const sync = startSync();
+
+  function catchUp(): void {
+    queue.wake();
+    sync.wake();
+  }
+
   const stops = [
     onSignal('cards-wanted', queue.wake),
     onSignal('cards-wanted', () => quietly(keepStorage)),
-    onForeground(queue.wake),
-    onReconnect(queue.wake),
+    onSignal('sync-wanted', sync.wake),
+    onForeground(catchUp),
+    onReconnect(catchUp),
     queue.stop,
+    sync.stop,
     watchMirrors(),
   ];
-  queue.wake();
+  catchUp();
   return () => stops.forEach((stop) => stop());
 }

@@ -6,10 +6,12 @@ import { counted, longDate } from '@vocab/core/wording';
 
 import { now, timeZone } from '@/device/clock';
 import { offerFile, pickFile } from '@/device/files';
+import { newId } from '@/device/ids';
 import { useSettings } from '@/state/settings';
 import { signal } from '@/state/signals';
-import { mergeRecords, readRecords, removeRecords } from '@/storage/all-records';
+import { mergeRecords, readRecords, removeRecords, restampRecords } from '@/storage/all-records';
 import { read, write } from '@/storage/database';
+import { setRestore } from '@/storage/outbox';
 import { storeSettings } from '@/storage/settings';
 
 import { saveSettings } from './settings';
@@ -47,7 +49,13 @@ export function restoreBackup(backup: Backup, mode: 'merge' | 'replace'): Promis
     if (mode === 'replace') {
       await removeRecords(tx.db);
     }
+    await setRestore(tx.db, newId());
     await mergeRecords(tx, backup);
+    await setRestore(tx.db, null);
+    // Or else the cloud's later versions would come straight back.
+    if (mode === 'replace' && useSettings.getState().syncLink) {
+      await restampRecords(tx.db, tx.stamp(now().at));
+    }
     await storeSettings(
       tx,
       {

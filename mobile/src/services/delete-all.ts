@@ -1,19 +1,25 @@
-import { clearCachedFiles } from '@/device/files';
+import { now } from '@/device/clock';
+import { newId } from '@/device/ids';
+import { useSettings } from '@/state/settings';
+import { isSignedIn } from '@/state/sync';
 import { removeRecords } from '@/storage/all-records';
-import { scrubDatabase, write } from '@/storage/database';
-import { deleteFile, PRE_MIGRATION_FILE } from '@/storage/files';
-import { resetSettings } from '@/storage/settings';
+import { write } from '@/storage/database';
+import { stopTracking } from '@/storage/outbox';
+import { resetSettings, storeSettings } from '@/storage/settings';
 
-import { refreshMirrors } from './mirrors';
+import { eraseTraces } from './erase-traces';
 
+/** Wipes the device at once. The note of the wipe stays, with the token, until sync has delivered it. */
 export async function deleteAllData(): Promise<void> {
   await write(async (tx) => {
+    await stopTracking(tx.db);
     await removeRecords(tx.db);
     // The plan is not study data, and the tag lets reminders that can't be removed now be found later.
-    await resetSettings(tx, ['proExpiresAt', 'importsThisMonth', 'monthKey', 'reminderTag']);
+    await resetSettings(tx, ['proExpiresAt', 'importsThisMonth', 'monthKey', 'reminderTag', 'account']);
+    const { account } = useSettings.getState();
+    if (isSignedIn(account)) {
+      await storeSettings(tx, { account: { ...account, state: 'leaving', wipe: newId() } }, now().at);
+    }
   });
-  await scrubDatabase();
-  await deleteFile(PRE_MIGRATION_FILE);
-  clearCachedFiles();
-  await refreshMirrors();
+  await eraseTraces();
 }

@@ -1,5 +1,5 @@
 // Lets a use case nudge the background work without importing it.
-type Signal = 'cards-wanted';
+type Signal = 'cards-wanted' | 'sync-wanted';
 
 const listeners = new Map<() => void, Signal>();
 

@@ -1,4 +1,4 @@
-// Everything that the learner owns at once, for backup, restore and delete-all.
+// Everything that the learner owns at once, for backup, restore, sync and delete-all.
 import type { Backup } from '@vocab/core/backup-file';
 import { contentSchema, progressSchema } from '@vocab/core/records';
 import { getTableColumns, gt, sql } from 'drizzle-orm';
@@ -35,24 +35,31 @@ export async function readRecords(db: Db): Promise<Records> {
 }
 
 /** Takes each of these fields from the incoming word where its stamp is the later one. */
-function laterWins(fields: string[], stamp: string): string[] {
+function laterWins(fields: string[], stamp: string, beats: string): string[] {
   return Object.entries(getTableColumns(words))
     .filter(([field]) => field !== 'id' && fields.includes(field))
-    .map(([, { name }]) => `"${name}" = iif(excluded.${stamp} > ${stamp}, excluded."${name}", "${name}")`);
+    .map(
+      ([, { name }]) => `"${name}" = iif(excluded.${stamp} ${beats} ${stamp}, excluded."${name}", "${name}")`,
+    );
 }
 
 /** Adds what is missing. Where both sides have a record the later one stays, content and progress apart. */
-export async function mergeRecords(tx: Tx, records: Records): Promise<void> {
+export async function mergeRecords(
+  tx: Tx,
+  records: Records,
+  onTie: 'own' | 'incoming' = 'own',
+): Promise<void> {
+  const beats = onTie === 'own' ? '>' : '>=';
   const wordUpdates = [
-    ...laterWins([...Object.keys(contentSchema.shape), 'key'], words.contentAt.name),
-    ...laterWins(Object.keys(progressSchema.shape), words.progressAt.name),
+    ...laterWins([...Object.keys(contentSchema.shape), 'key'], words.contentAt.name, beats),
+    ...laterWins(Object.keys(progressSchema.shape), words.progressAt.name, beats),
   ];
   await insertRows(
     tx.db,
     lists,
     records.lists,
     sql`ON CONFLICT DO UPDATE SET name = excluded.name, updated_at = excluded.updated_at
-      WHERE excluded.updated_at > updated_at`,
+      WHERE excluded.updated_at ${sql.raw(beats)} updated_at`,
   );
   await insertWords(tx.db, records.words, sql.raw(`ON CONFLICT DO UPDATE SET ${wordUpdates.join(', ')}`));
   await insertRows(tx.db, reviews, records.reviews, sql`ON CONFLICT DO NOTHING`);
@@ -65,4 +72,17 @@ export async function removeRecords(db: Db): Promise<void> {
   for (const table of [lists, reviews, attempts, dueTotals, dayTotals]) {
     await db.delete(table);
   }
+}
+
+export async function hasRecords(db: Db): Promise<boolean> {
+  const [row] = await db.values<[number]>(
+    sql`SELECT EXISTS (SELECT 1 FROM ${lists}) OR EXISTS (SELECT 1 FROM ${reviews})`,
+  );
+  return row?.[0] === 1;
+}
+
+/** Makes every list and word the latest version of itself. */
+export async function restampRecords(db: Db, stamp: number): Promise<void> {
+  await db.update(lists).set({ updatedAt: stamp });
+  await db.update(words).set({ contentAt: stamp, progressAt: stamp });
 }

@@ -1,4 +1,5 @@
 // The typed view of the tables that ./migrations creates.
+import type { RecordKind } from '@vocab/core/api/sync';
 import type { Attempt, Word, WordList } from '@vocab/core/records';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -89,4 +90,17 @@ export const dayTotals = sqliteTable('day_totals', {
   introduced: integer('introduced').notNull(),
   attempts: integer('attempts').notNull(),
   scoreSum: integer('score_sum').notNull(),
+});
+
+export const outbox = sqliteTable('outbox', {
+  kind: text('kind').$type<RecordKind>().notNull(),
+  id: text('id').notNull(),
+  version: integer('version').notNull(),
+  deleted: integer('deleted', { mode: 'boolean' }).notNull(),
+  restore: text('restore'),
+});
+
+export const outboxSwitch = sqliteTable('outbox_switch', {
+  tracking: integer('tracking', { mode: 'boolean' }).notNull(),
+  restore: text('restore'),
 });

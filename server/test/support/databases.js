@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 /** A PostgreSQL in which tests may make and drop databases of their own. CI sets it. */
-export const { TEST_DATABASE_URL } = process.env;
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);

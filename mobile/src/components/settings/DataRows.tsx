@@ -10,6 +10,16 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useDay } from '@/hooks/use-today';
 import { deleteAllData } from '@/services/delete-all';
 import { useSettings } from '@/state/settings';
+import { isSignedIn } from '@/state/sync';
+
+function whatGoes(signedInAs: string | null, hasSynced: boolean): string {
+  const here =
+    'Your lists, words, history and settings go for good, with the reminders and events that this app made.';
+  if (signedInAs) {
+    return `${here} So does the cloud copy of ${signedInAs}, and the words on every device that syncs with it.`;
+  }
+  return hasSynced ? `${here} Your cloud copy stays: sign in first to delete that too.` : here;
+}
 
 export function DataRows() {
   const lastBackupAt = useSettings((settings) => settings.lastBackupAt);
@@ -18,16 +28,21 @@ export function DataRows() {
   const backUp = useBackUp();
   const restore = useRestore();
 
+  const signedInAs = useSettings(({ account }) => (isSignedIn(account) ? account.email : null));
+  const hasSynced = useSettings((settings) => settings.syncLink !== null);
+
   const deleteAll = useAction(async () => {
     const confirmed = await ask({
       title: 'Delete all data?',
-      message: 'Your lists, words, history and settings go for good, with the reminders that this app made.',
+      message: whatGoes(signedInAs, hasSynced),
       options: ['Delete everything'],
       destructive: 'Delete everything',
     });
     if (confirmed) {
       await deleteAllData();
-      showDone('All data deleted');
+      showDone(
+        signedInAs ? 'Deleted here. The cloud copy goes once the server is reached.' : 'All data deleted',
+      );
     }
   });
 

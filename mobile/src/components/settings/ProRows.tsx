@@ -2,6 +2,7 @@ import { dayAt } from '@vocab/core/study-day';
 import { longDate } from '@vocab/core/wording';
 import { router } from 'expo-router';
 
+import { SyncRow } from '@/components/account/SyncRow';
 import { ButtonRow, Row, RowGroup } from '@/components/ui/Rows';
 import { timeZone } from '@/device/clock';
 import { useIsPro } from '@/hooks/use-plan';
@@ -20,10 +21,11 @@ export function ProRows() {
         <ButtonRow
           icon="star"
           label="Get Pro"
-          detail="Unlimited imports and detailed reports"
+          detail="Unlimited imports, sync, sound-by-sound feedback and reports"
           onPress={() => router.push('/paywall')}
         />
       )}
+      <SyncRow />
       <ButtonRow icon="repeat" label="Restore purchases" busy={restore.busy} onPress={restore.run} />
     </RowGroup>
   );

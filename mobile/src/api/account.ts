@@ -1,0 +1,44 @@
+import { planSchema, sessionSchema, type Session } from '@vocab/core/api/account';
+import { pullSchema, type Pull, type Push } from '@vocab/core/api/sync';
+
+import { createClient } from './http';
+
+/** A page of words is about a megabyte. */
+const PAGE_TIMEOUT_MS = 60_000;
+
+const anonymous = createClient();
+
+export async function askForCode(email: string): Promise<void> {
+  await anonymous.post('/auth/code', { email });
+}
+
+export async function askForSession(email: string, code: string): Promise<Session> {
+  return sessionSchema.parse((await anonymous.post('/auth/session', { email, code })).data);
+}
+
+export type Cloud = ReturnType<typeof cloudFor>;
+
+/** Bound to one token, so that a sync under way can never reach another account. */
+export function cloudFor(token: string | null) {
+  const client = createClient();
+  client.defaults.headers.common.Authorization = `Bearer ${token ?? ''}`;
+  const timeout = PAGE_TIMEOUT_MS;
+  return {
+    /** Reports this device's expiry, and returns the latest that any of the account's devices has reported. */
+    async sharePlan(proExpiresAt: number | null): Promise<number | null> {
+      return planSchema.parse((await client.put('/sync/plan', { proExpiresAt })).data).proExpiresAt;
+    },
+    async push(page: Push): Promise<void> {
+      await client.post('/sync/push', page, { timeout });
+    },
+    async pull(since: string | null): Promise<Pull> {
+      return pullSchema.parse((await client.get('/sync/pull', { params: { since }, timeout })).data);
+    },
+    async wipe(wipe: string): Promise<void> {
+      await client.delete('/sync/all', { params: { wipe }, timeout });
+    },
+    async revokeToken(): Promise<void> {
+      await client.delete('/auth/session');
+    },
+  };
+}

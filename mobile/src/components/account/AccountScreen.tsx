@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+import { Button, TextButton } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { useAction } from '@/hooks/use-action';
+import { useSyncState } from '@/hooks/use-sync-state';
+import { signOut, syncNow } from '@/services/account';
+
+import { OwnWordsQuestion } from './OwnWordsQuestion';
+import { SignInScreen } from './SignInScreen';
+import { syncText } from './sync-text';
+
+export function AccountScreen() {
+  const state = useSyncState();
+  const leave = useAction(signOut);
+  const { phase } = state;
+  if (phase === 'signed-out') {
+    return <SignInScreen />;
+  }
+  if (phase === 'expired') {
+    return (
+      <SignInScreen>
+        <Notice text={syncText(state)}>
+          <TextButton label="Sign out" onPress={leave.run} />
+        </Notice>
+      </SignInScreen>
+    );
+  }
+  return (
+    <Screen header={<Header title="Account and sync" />}>
+      <RowGroup>
+        <Row icon="person" label="Account" detail={state.account.email} />
+        <Row icon="cloud" label="Sync" detail={syncText(state)} />
+      </RowGroup>
+      {(phase === 'other-account' || phase === 'copy-deleted') && <OwnWordsQuestion cause={phase} />}
+      {phase === 'paused' && <Button label="Get Pro" onPress={() => router.push('/paywall')} />}
+      {(phase === 'synced' || phase === 'failed' || phase === 'wiping') && (
+        <Button label="Sync now" onPress={syncNow} />
+      )}
+      {phase !== 'wiping' && (
+        <>
+          <Button kind="secondary" label="Sign out" busy={leave.busy} onPress={leave.run} />
+          <Txt kind="caption">
+            Signing out leaves your words on this device, and your cloud copy on the server.
+          </Txt>
+        </>
+      )}
+    </Screen>
+  );
+}

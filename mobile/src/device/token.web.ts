@@ -1,0 +1,7 @@
+const KEY = 'sync-token';
+
+export const loadToken = async (): Promise<string | null> => localStorage.getItem(KEY);
+
+export const saveToken = async (token: string): Promise<void> => localStorage.setItem(KEY, token);
+
+export const forgetToken = async (): Promise<void> => localStorage.removeItem(KEY);

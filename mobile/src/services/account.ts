@@ -1,0 +1,103 @@
+import { codeSchema, emailSchema } from '@vocab/core/api/account';
+import { LearnerError } from '@vocab/core/learner-error';
+import { oneAtATime } from '@vocab/core/one-at-a-time';
+import type { ZodType } from 'zod';
+
+import { askForCode, askForSession, cloudFor } from '@/api/account';
+import { isRefusal } from '@/api/http';
+import { now } from '@/device/clock';
+import { forgetToken, loadToken, saveToken } from '@/device/token';
+import { useSettings } from '@/state/settings';
+import { signal } from '@/state/signals';
+import { sameCopy, useSyncStatus, type Account } from '@/state/sync';
+import { hasRecords } from '@/storage/all-records';
+import { write } from '@/storage/database';
+import { storeSettings } from '@/storage/settings';
+
+import { extendPro } from './pro';
+import { linkTo } from './sync/link';
+
+// There is one place for the token, so the old one must be gone before a new one is saved.
+const withToken = oneAtATime();
+
+function valid(schema: ZodType<string>, typed: string): string {
+  const { data, error } = schema.safeParse(typed);
+  if (error) {
+    throw new LearnerError(error.issues[0]?.message ?? error.message);
+  }
+  return data;
+}
+
+/** Does nothing where the account has changed since `known` was read. */
+export function updateAccount(known: Account, patch: Partial<Account> | null): Promise<void> {
+  return write(async (tx) => {
+    if (useSettings.getState().account === known) {
+      await storeSettings(tx, { account: patch && { ...known, ...patch } }, now().at);
+    }
+  });
+}
+
+/** Returns the address as it was understood. */
+export async function requestCode(typedEmail: string): Promise<string> {
+  const email = valid(emailSchema, typedEmail);
+  await askForCode(email);
+  return email;
+}
+
+export async function signIn(email: string, typedCode: string): Promise<void> {
+  const code = valid(codeSchema, typedCode);
+  await finishLeaving();
+  await withToken(async () => {
+    const { token, generation, proExpiresAt } = await askForSession(email, code);
+    await saveToken(token);
+    await extendPro(proExpiresAt);
+    await write(async (tx) => {
+      const { account: previous, syncLink } = useSettings.getState();
+      const wipe = previous?.email === email ? previous.wipe : null;
+      const account: Account = { email, generation, wipe, state: wipe ? 'leaving' : 'active' };
+      await storeSettings(tx, { account }, now().at);
+      if (!wipe && !sameCopy(syncLink, account) && !(syncLink && (await hasRecords(tx.db)))) {
+        await linkTo(tx, account, 'upload');
+      }
+    });
+  });
+}
+
+export function syncNow(): void {
+  useSyncStatus.setState({ phase: 'syncing' }, true);
+  signal('sync-wanted');
+}
+
+/** The words stay, and changes are still noted, so that signing in again carries on where sync stopped. */
+export async function signOut(): Promise<void> {
+  const { account } = useSettings.getState();
+  if (account) {
+    await updateAccount(account, { state: 'leaving', wipe: null });
+  }
+}
+
+/** The wipe comes first, while the token still works. */
+async function takeLeavingStep(account: Account): Promise<void> {
+  const cloud = cloudFor(await loadToken());
+  const refused = await (account.wipe ? cloud.wipe(account.wipe) : cloud.revokeToken()).then(
+    () => false,
+    (error: unknown) => isRefusal(error, 401) || Promise.reject(error),
+  );
+  const afterWipe = refused ? ({ state: 'expired' } as const) : { wipe: null };
+  await updateAccount(account, account.wipe ? afterWipe : null);
+}
+
+/** Tells the server of a wipe or a sign-out that it has yet to hear of. */
+export function finishLeaving(): Promise<void> {
+  return withToken(async () => {
+    let { account } = useSettings.getState();
+    while (account?.state === 'leaving') {
+      await takeLeavingStep(account);
+      ({ account } = useSettings.getState());
+    }
+    // This also clears a token that outlived a reinstall, as iOS allows.
+    if (!account) {
+      await forgetToken();
+    }
+  });
+}
