@@ -92,6 +92,7 @@ onEachDatabase((backend) => {
 
     await fc.assert(
       fc.asyncProperty(skews, steps, async (hours, script) => {
+        backend.restart();
         const email = newEmail();
         for (const [index, device] of devices.entries()) {
           await device.reset();

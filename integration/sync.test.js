@@ -167,6 +167,18 @@ onEachDatabase((backend) => {
     ]);
   });
 
+  test('a word that an old backup revives keeps the progress that another device still holds', async () => {
+    const { a, b, word } = await inStep();
+    await a.saveBackup();
+    await b.answer(word, true);
+    await sync(b, a);
+    await a.deleteWord(word.id);
+    await sync(a);
+    await a.restore('merge');
+    await sync(a, b, b, a);
+    expect([(await a.loadWord(word.id)).step, (await b.loadWord(word.id)).step]).toEqual([1, 1]);
+  });
+
   test('replacing with a backup is not undone by the cloud', async () => {
     const { a, b, word } = await inStep();
     await a.saveBackup();

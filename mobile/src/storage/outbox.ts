@@ -1,5 +1,5 @@
 // What this device has changed and the server has not yet acknowledged. Triggers fill it.
-import { SYNC_PAGE } from '@vocab/core/api/sync';
+import { SYNC_PAGE, type Changes } from '@vocab/core/api/sync';
 import { eq, isNotNull, or, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
@@ -49,4 +49,18 @@ export async function enqueueRecords(db: Db): Promise<void> {
   for (const [kind, table] of Object.entries(TABLES)) {
     await db.run(sql`INSERT INTO outbox SELECT ${kind}, id, 0, 0, NULL FROM ${table}`);
   }
+}
+
+/** The cloud falls behind this device where an older backup has revived a record. */
+export async function enqueueLaterThan(db: Db, pulled: Changes): Promise<void> {
+  const listStamps = JSON.stringify(pulled.lists.map((list) => [list.id, list.updatedAt]));
+  const wordStamps = JSON.stringify(pulled.words.map((word) => [word.id, word.contentAt, word.progressAt]));
+  await db.run(sql`
+    INSERT INTO outbox
+    SELECT 'lists', lists.id, 0, 0, NULL FROM json_each(${listStamps}) JOIN lists ON lists.id = value ->> 0
+    WHERE updated_at > value ->> 1
+    UNION ALL
+    SELECT 'words', words.id, 0, 0, NULL FROM json_each(${wordStamps}) JOIN words ON words.id = value ->> 0
+    WHERE content_at > value ->> 1 OR progress_at > value ->> 2
+    ON CONFLICT DO NOTHING`);
 }

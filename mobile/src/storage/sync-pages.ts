@@ -5,7 +5,7 @@ import { preferencesSchema } from '@vocab/core/records';
 import { mergeRecords } from './all-records';
 import { among } from './bulk';
 import type { Db, Tx } from './database';
-import { setTracking, TABLES, type OutboxEntry } from './outbox';
+import { enqueueLaterThan, setTracking, TABLES, type OutboxEntry } from './outbox';
 import { attempts, lists, reviews, settings } from './schema';
 import { mergeSettings } from './settings';
 import { wordsByIds } from './words';
@@ -47,6 +47,7 @@ export async function readChanges(db: Db, entries: OutboxEntry[]): Promise<Omit<
 /** What came from the cloud is not noted for sending back. */
 export async function storeChanges(tx: Tx, changes: Changes): Promise<void> {
   await setTracking(tx.db, false);
+  await enqueueLaterThan(tx.db, changes);
   await mergeRecords(tx, changes, 'incoming');
   await mergeSettings(tx, changes.settings);
   for (const [kind, table] of Object.entries(TABLES)) {
