@@ -64,3 +64,12 @@ export async function chooseFile(page, name, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
   await chooser.setFiles(file);
 }
+
+export async function signIn(page, server, email) {
+  await page.goto('/account');
+  await page.getByLabel('Email').fill(email);
+  await tap(page, 'Send code');
+  await page.getByLabel('Code', { exact: true }).fill(await server.codeFor(email));
+  await tap(page, 'Sign in');
+  await expect(button(page, 'Sign out')).toBeVisible();
+}
