@@ -1,6 +1,7 @@
 import { HEADWORD_FAULT_TEXT, headwordFault, headwordKey, normaliseHeadword } from '../headword';
 import { MAX_NOTE_LENGTH } from '../limits';
 import type { Candidate } from './candidates';
+import { asHeadword } from './text-kinds';
 import type { ListEntry } from './types';
 
 const CUT_WORD = 'This may be half of a word that was split across two lines.';
@@ -52,7 +53,7 @@ export function judgeCandidates(candidates: Candidate[]): ListEntry[] {
       continue;
     }
     const note = joinNotes(notes);
-    const text = normaliseHeadword(written);
+    const text = asHeadword(written);
     const fault = headwordFault(text);
     if (fault || cut) {
       const reason = fault ? HEADWORD_FAULT_TEXT[fault] : CUT_WORD;

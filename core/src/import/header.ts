@@ -39,6 +39,16 @@ export function isTableRule(source: string | undefined): boolean {
   return source !== undefined && source.includes('|') && MARKDOWN_RULE.test(source.trim());
 }
 
+export function namesWords(text: string): boolean {
+  const name = text.trim().toLowerCase();
+  return NAMES_ENGLISH.test(name) || NAMES_WORDS.test(name);
+}
+
+/** Whether the two texts are the names of a word and of its meaning. */
+export function isNamePair(first: string, second: string): boolean {
+  return namesWords(first) && wordCount(second) === 1 && NAMES_OTHER.test(second.toLowerCase());
+}
+
 function readHeader(row: TableRow, below: TableRow | undefined): Header | null {
   const names = row.cells
     .slice(0, 100)

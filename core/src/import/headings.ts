@@ -10,6 +10,7 @@ export const SKIPPED = {
   divider: 'Divider',
   page: 'Page number',
   setting: 'Export setting',
+  total: 'Total row',
   noWord: 'Nothing in the column of words',
 } as const;
 
@@ -77,14 +78,34 @@ function letterHeadings(rows: Row[], glossed: boolean): Row[] {
   return letters.filter((row, index) => row.text !== letters[index - 1]?.text);
 }
 
+/** Whether the text has a capital in a list that is written in lower case. */
+export function standsOut(text: string, others: Row[]): boolean {
+  const isCapitalised = (line: string) => /^[^A-Za-z]{0,8}[A-Z]/.test(line);
+  return others.length >= 2 && isCapitalised(text) && share(others, (row) => isCapitalised(row.text)) <= 0.25;
+}
+
+/** The line of figures with which a spreadsheet ends. */
+function totalRow(rows: Row[]): Row[] {
+  const last = rows[rows.length - 1];
+  const isTotal =
+    last &&
+    /^(?:grand )?totals?$/i.test(last.text) &&
+    /^\d[\d., ·]*$/.test(last.beside ?? '') &&
+    standsOut(last.text, sample(rows.slice(0, -1)));
+  return isTotal ? [last] : [];
+}
+
 /** The lines above the first word that name the list. */
 function titles(rows: Row[]): Row[] {
+  const below = sample(rows.slice(1));
+  const overTable = share(below, (row) => Boolean(row.beside)) >= 0.9;
   const isTitle = (row: Row, index: number) => {
     const { head, note } = splitGloss(row.text);
     const named =
       index === 0 && /^[A-Z][^,;]* /.test(head.slice(0, 80)) && LIST_TITLE.test(head) && !startsForeign(note);
     const foreign = startsForeign(row.text) && !/[A-Za-z]{3}/.test(row.text.replace(/[A-Z]{3,}/g, ''));
-    return !row.beside && (named || foreign);
+    const caption = index === 0 && overTable && note === '' && head.includes(' ') && standsOut(head, below);
+    return !row.beside && (named || foreign || caption);
   };
   const first = rows.slice(0, 4).findIndex((row, index) => !isTitle(row, index));
   return rows.slice(0, Math.max(first, 0));
@@ -98,5 +119,6 @@ export function markHeadings(rows: Row[]): Row[] {
   const reasons = new Map<Row, string>();
   letterHeadings(content, glossed).forEach((row) => reasons.set(row, SKIPPED.heading));
   titles(content).forEach((row) => reasons.set(row, SKIPPED.title));
+  totalRow(content).forEach((row) => reasons.set(row, SKIPPED.total));
   return rows.map((row) => (reasons.has(row) ? { ...row, skip: reasons.get(row) } : row));
 }

@@ -52,5 +52,5 @@ export function isNumbered(text: string): boolean {
 }
 
 export function unquoted(text: string): string {
-  return text.replace(QUOTED, '$1$2');
+  return QUOTED.test(text) ? text.replace(QUOTED, '$1$2') : text;
 }

@@ -1,28 +1,19 @@
-import { MAX_IMPORT_BYTES, MAX_LIST_NAME_LENGTH } from '../limits';
+import { MAX_LIST_NAME_LENGTH } from '../limits';
 import { findCandidates } from './candidates';
+import { headerOnlyShape, withFirstLineAsked } from './doubtful-names';
 import { judgeCandidates } from './entries';
-import { furnitureReason, SKIPPED } from './headings';
+import { markFurniture, markNamePair } from './furniture';
+import { SKIPPED } from './headings';
 import { lineShape, plainLines } from './line-shape';
 import { withoutMarkup } from './markup';
-import { splitRows } from './rows';
+import { splitRows, type Row } from './rows';
+import type { Shape } from './shape';
+import { sizeFault } from './size';
 import { findTable } from './table';
 import { tableShape } from './table-shape';
 import type { ListEntry, ParsedList } from './types';
-import { TOO_LARGE_TEXT, UnreadableListError } from './unreadable-list-error';
+import { UnreadableListError } from './unreadable-list-error';
 import { VERBATIM_HEADING, verbatimCandidates } from './verbatim';
-
-/** Whether the text, as UTF-8, is past the limit. */
-export function isTooLarge(text: string): boolean {
-  let bytes = text.length;
-  for (let index = 0; index < text.length && bytes <= MAX_IMPORT_BYTES; index += 1) {
-    const unit = text.charCodeAt(index);
-    // U+FFFD stands for a single undecodable byte, and each half of a surrogate pair for two.
-    if (unit >= 0x80 && unit !== 0xfffd) {
-      bytes += unit < 0x800 || (unit >= 0xd800 && unit < 0xe000) ? 1 : 2;
-    }
-  }
-  return bytes > MAX_IMPORT_BYTES;
-}
 
 function findTitle([first]: ListEntry[]): string | null {
   if (first?.kind !== 'skipped' || (first.reason !== SKIPPED.title && first.reason !== SKIPPED.heading)) {
@@ -32,24 +23,27 @@ function findTitle([first]: ListEntry[]): string | null {
   return title.length > 1 && !title.includes('\ufffd') ? title.slice(0, MAX_LIST_NAME_LENGTH).trim() : null;
 }
 
+function findShape(rows: Row[]): Shape {
+  const table = findTable(rows);
+  const columns = table && (headerOnlyShape(table) ?? tableShape(table, () => plainLines(rows)));
+  return columns ?? withFirstLineAsked(lineShape(markNamePair(rows)), rows);
+}
+
 /**
  * Works out the shape of a whole list, then reads its entries. `reading` is the id of one of the result's
- * `readings`; any other gives the default. Throws only for text past the size limit.
+ * `readings`; any other gives the default. Throws only for text past a size limit.
  */
 export function parseList(text: string, reading?: string): ParsedList {
-  if (isTooLarge(text)) {
-    throw new UnreadableListError(TOO_LARGE_TEXT);
+  const fault = sizeFault(text);
+  if (fault) {
+    throw new UnreadableListError(fault);
   }
   const rows = splitRows(text);
   if (rows[0]?.source.trim() === VERBATIM_HEADING) {
     const entries = judgeCandidates(verbatimCandidates(rows));
     return { entries, readings: [], reading: null, question: null, title: null };
   }
-  for (const row of rows) {
-    row.skip = furnitureReason(row.source);
-  }
-  const table = findTable(rows);
-  const { layouts, question } = (table && tableShape(table, () => plainLines(rows))) ?? lineShape(rows);
+  const { layouts, question } = findShape(markFurniture(rows));
   const layout = layouts.find(({ id }) => id === reading) ?? layouts[0];
   const entries = judgeCandidates(findCandidates(layout.rows()));
   const ambiguous = layouts.length > 1;

@@ -9,6 +9,9 @@ const MOST_WORDS_SHARING_A_NOTE = 3;
 
 /** "1. oak 2. elm 3. ash" */
 function numberedItems(source: string): string[] | null {
+  if (!NEXT_NUMBER.test(source)) {
+    return null;
+  }
   const items = source.trim().split(NEXT_NUMBER);
   const numbers = items.map((item) => parseInt(item, 10));
   const rising = numbers.every((number, index) => number > (numbers[index - 1] ?? -1));
@@ -17,6 +20,9 @@ function numberedItems(source: string): string[] | null {
 
 /** "oak 橡树, elm 榆树" */
 function translatedItems(text: string): string[] | null {
+  if (text.search(END_OF_FOREIGN_GLOSS) < 0) {
+    return null;
+  }
   const items = text.replace(END_OF_FOREIGN_GLOSS, '$1\n').split('\n');
   const isPair = (item: string) => {
     const { head, note } = splitGloss(item);

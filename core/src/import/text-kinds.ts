@@ -22,8 +22,17 @@ const OPENS_WITH_GRAMMAR = new RegExp(
   `^(?:(?:${POS_ABBREVIATION})\\.(?![a-z]\\.)|\\((?:${POS_LABEL})\\)|(?:UK |US |BrE |AmE )?(?:\\[[^\\]]{1,80}\\]|/[^/]{1,80}/))`,
 );
 
+// Far past any headword. Unicode normalisation takes quadratic time on a run of combining marks.
+const LONGEST_NORMALISED = 500;
+const ALREADY_NORMAL = /^[A-Za-z]+$/;
+
+/** The text as a headword. One that is far too long is left so, and stays invalid. */
+export function asHeadword(text: string): string {
+  return text.length > LONGEST_NORMALISED || ALREADY_NORMAL.test(text) ? text : normaliseHeadword(text);
+}
+
 export function isHeadword(text: string): boolean {
-  return headwordFault(normaliseHeadword(text)) === null;
+  return headwordFault(asHeadword(text)) === null;
 }
 
 export function startsForeign(text: string): boolean {

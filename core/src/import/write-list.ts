@@ -1,4 +1,5 @@
-import { isTooLarge, parseList } from './parse-list';
+import { parseList } from './parse-list';
+import { sizeFault } from './size';
 import { VERBATIM_HEADING } from './verbatim';
 
 interface NotedWord {
@@ -24,5 +25,5 @@ function readsBack(text: string, words: NotedWord[]): boolean {
  */
 export function writeList(words: NotedWord[]): string {
   const plain = words.map(({ text, note }) => (note ? `${text}\t${note}` : text)).join('\n');
-  return !isTooLarge(plain) && readsBack(plain, words) ? plain : `${VERBATIM_HEADING}\n${plain}`;
+  return !sizeFault(plain) && readsBack(plain, words) ? plain : `${VERBATIM_HEADING}\n${plain}`;
 }

@@ -145,6 +145,14 @@ describe('limits', () => {
     expect(() => parseList('词'.repeat(MAX_IMPORT_BYTES / 2))).toThrow('larger than 2 MB');
   });
 
+  test.each(['a\n', 'a,', 'a\t', 'a|', 'a\u2028'])('too many of %j are refused', (unit) => {
+    expect(() => parseList(unit.repeat(300_001))).toThrow('more than 300,000 lines or cells');
+  });
+
+  test('a pile of combining marks is flagged, not sorted', () => {
+    expect(parseList(`a${'\u0301\u0323'.repeat(500_000)}`).entries).toMatchObject([{ kind: 'invalid' }]);
+  });
+
   // A pattern that backtracks would run for hours here, and so fail by the test's time-out.
   test.each([...' \t,;|"([/<*-.1a词', 'a ', 'a,"', '(a', '<b ', '1. a ', 'a 词 ', 'a/'])(
     'a long line of %j ends',
@@ -153,4 +161,43 @@ describe('limits', () => {
       expect(entries.at(-1)).toMatchObject({ text: 'elm' });
     },
   );
+});
+
+describe('column names', () => {
+  test.each([
+    'word,meaning,example\n',
+    '"headword","pos","level"',
+    'English;Deutsch',
+    'Word\tMeaning\n\t\n',
+    'word,meaning\n,\n,',
+    'My list,,\nWord,Meaning,Example',
+    '单词,释义',
+    '| Word | Meaning |\n|---|---|',
+  ])('%j has no rows, and says so', (text) => {
+    const { entries, question } = parseList(text);
+    expect(entries.filter(({ kind }) => kind !== 'skipped')).toEqual([]);
+    expect(question).toContain('column names but no rows');
+  });
+
+  test('the learner can take them as words, and typed ones are words at first', () => {
+    expect(words('word,meaning,example', 'all')).toEqual(['word', 'meaning', 'example']);
+    expect(words('word, meaning, example')).toEqual(['word', 'meaning', 'example']);
+    expect(words('word, meaning, example', 'names')).toEqual([]);
+  });
+
+  test.each(['book,title,date', 'word,term,phrase'])('%j names no table of words', (text) => {
+    expect(words(text)).toEqual(text.split(','));
+    expect(parseList(text).question).toBeNull();
+  });
+
+  test.each([
+    ['Word\noak\nelm', ['oak', 'elm']],
+    ['Word,,\noak,,\nelm,,', ['oak', 'elm']],
+    ['word\noak\nelm', ['word', 'oak', 'elm']],
+    ['Word\nOak\nElm', ['Word', 'Oak', 'Elm']],
+  ])('%j asks about its first line', (text, expected) => {
+    expect(words(text)).toEqual(expected);
+    expect(parseList(text).question).toContain('name of the column');
+    expect([words(text, 'names').length, words(text, 'all').length]).toEqual([2, 3]);
+  });
 });

@@ -90,7 +90,21 @@ const KINDS: Record<string, [text: string, words: string][]> = {
     ['oak\n1. n. 橡树\n2. n. 橡木\nelm\n1. n. 榆树', 'oak|elm'],
     ['- oak\n  - a hard tree with acorns\n- elm\n  - a tall tree', 'oak|elm'],
   ],
+  'as other programs save them': [
+    ['"word,meaning"\n"oak,a hard tree"\n"elm,""a tree, tall"""', 'oak|elm'],
+    ['---\ntitle: Trees\ntags:\n  - english\n---\n- oak\n- elm', 'oak|elm'],
+    ['---\noak: a tree\n---\nelm: a tree', 'oak|elm'],
+    ['word,meaning,seen\noak,a tree,2\nelm,a tree,3\nTotal,,5', 'oak|elm'],
+    ['oak\t12\nelm\t7\ntotal\t5', 'oak|elm|total'],
+    ['Trees of Europe\noak\ta hard tree\nelm\ta tall tree', 'oak|elm'],
+    ['give up\noak\ta hard tree\nelm\ta tall tree', 'give up|oak|elm'],
+  ],
   headings: [
+    ['Unit 1: oak, elm, ash\nUnit 2: fir, yew', 'oak|elm|ash|fir|yew'],
+    ['Unit 1: Food, Drink\noak', 'oak'],
+    ['New words: oak, elm', 'oak|elm'],
+    ['Word - Meaning\noak - a tree\nelm - a tree', 'oak|elm'],
+    ['word - unit of language\noak - a tree', 'word|oak'],
     [
       'IELTS Vocabulary\nPart One\noak\nTrees:\nelm\n--- Week 2 ---\nash\n第三单元\nfir\n- 3 -',
       'oak|elm|ash|fir',
