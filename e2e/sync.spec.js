@@ -75,6 +75,8 @@ test('signing in as someone else asks before uploading', async ({ browser }) => 
   page.on('request', (request) => request.url().endsWith('/sync/push') && pushes.push(request));
   await signIn(page, server, 'second@example.com');
   await expect(page.getByText('belong to another account')).toBeVisible();
+  await page.goto('/');
+  await tap(page, 'Open account');
   expect(pushes).toEqual([]);
   await tap(page, 'Add them to this account');
   await expect(visibleText(page, 'Up to date')).toBeVisible();

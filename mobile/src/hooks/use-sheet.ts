@@ -48,8 +48,8 @@ export function useSheet() {
             alignSelf: 'center',
           },
           separatorStyle: { backgroundColor: colours.rule },
-          titleTextStyle: { color: colours.heading, fontWeight: '600' },
-          messageTextStyle: { color: colours.reading },
+          titleTextStyle: { color: colours.heading, fontWeight: '600', maxWidth: '100%' },
+          messageTextStyle: { color: colours.reading, maxWidth: '100%' },
           textStyle: { color: colours.heading },
         },
         (index) => {

@@ -14,6 +14,8 @@ import { OwnWordsQuestion } from './OwnWordsQuestion';
 import { SignInScreen } from './SignInScreen';
 import { syncText } from './sync-text';
 
+const CAN_SYNC = ['syncing', 'synced', 'failed', 'wiping'];
+
 export function AccountScreen() {
   const state = useSyncState();
   const leave = useAction(signOut);
@@ -38,9 +40,7 @@ export function AccountScreen() {
       </RowGroup>
       {(phase === 'other-account' || phase === 'copy-deleted') && <OwnWordsQuestion cause={phase} />}
       {phase === 'paused' && <Button label="Get Pro" onPress={() => router.push('/paywall')} />}
-      {(phase === 'synced' || phase === 'failed' || phase === 'wiping') && (
-        <Button label="Sync now" onPress={syncNow} />
-      )}
+      {CAN_SYNC.includes(phase) && <Button label="Sync now" busy={phase === 'syncing'} onPress={syncNow} />}
       {phase !== 'wiping' && (
         <>
           <Button kind="secondary" label="Sign out" busy={leave.busy} onPress={leave.run} />

@@ -1,6 +1,7 @@
 import { counted, figure } from '@vocab/core/wording';
 import { router } from 'expo-router';
 
+import { SyncNotice } from '@/components/account/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
@@ -87,6 +88,7 @@ function Overview({ today }: { today: Today }) {
 export function TodayScreen() {
   return (
     <Screen header={<TabHeader title="Today" />}>
+      <SyncNotice />
       <Loaded query={useToday()}>
         {(today) =>
           today.words > 0 ? (

@@ -54,8 +54,10 @@ export function startSync() {
   }
 
   async function pushSoon(): Promise<void> {
-    const syncing = () => useSyncStatus.getState().phase === 'synced' || state === 'running';
-    if (syncing() && failures === 0 && (await read(hasUnsent))) {
+    // Only while sync is working: a change must not cut a back-off or a pause short.
+    const working = state === 'running' || useSyncStatus.getState().phase === 'synced';
+    if (working && failures === 0 && (await read(hasUnsent))) {
+      useSyncStatus.setState({ phase: 'syncing' }, true);
       runWithin(PUSH_DELAY_MS);
     }
   }
