@@ -18,6 +18,9 @@ if (!variant) {
 
 const appId = `${process.env.APP_ID ?? 'app.aivocabulary.learning'}${variant.suffix}`;
 
+// The widget finds this group from its own bundle identifier, so the two must change together.
+const appGroup = `group.${appId}`;
+
 // The image picker would take the microphone away from the whole app if it were told `false`.
 const microphonePermission = 'The microphone is used to score your pronunciation.';
 
@@ -29,7 +32,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': [appGroup] },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: appId,
     allowBackup: false,
@@ -44,7 +52,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { reactCompiler: true },
-  extra: { apiBaseUrl: process.env.API_URL },
+  extra: { apiBaseUrl: process.env.API_URL, appGroup },
   plugins: [
     // First, so that it has the last word: config plugins run in reverse order.
     './plugins/keep-data-on-device',
@@ -71,6 +79,28 @@ const config: ExpoConfig = {
       {
         calendarPermission: 'Your study plan is added to your calendar when you ask.',
         remindersPermission: 'Words that are due for review are added to your reminders.',
+      },
+    ],
+    // Below 16.4 the module that hands the widget its figures is left out of the build, with no error.
+    ['expo-build-properties', { ios: { deploymentTarget: '16.4' } }],
+    '@bacons/apple-targets',
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            name: 'Progress',
+            label: 'Progress',
+            description: 'Words due, your streak and words mastered.',
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            // Android has no trigger for midnight, and this is its shortest period.
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
       },
     ],
   ],

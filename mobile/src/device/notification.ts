@@ -24,7 +24,8 @@ export const notificationPermission: PermissionGate | null = permissionGate(
 /** Sets the one daily notification to `time` ("HH:mm"), or removes it. */
 export async function setDailyNotification(time: string | null): Promise<void> {
   if (time === null) {
-    return Notifications.cancelScheduledNotificationAsync(ID);
+    await Notifications.cancelScheduledNotificationAsync(ID);
+    return Notifications.dismissNotificationAsync(ID);
   }
   await createChannel();
   await Notifications.scheduleNotificationAsync({
@@ -38,4 +39,29 @@ export async function setDailyNotification(time: string | null): Promise<void> {
       minute: Number(time.slice(3)),
     },
   });
+}
+
+/** Calls back at each tap on the notification, also the one that started the app, and shows it while the app is open. */
+export function onNotificationTap(listener: () => void): () => void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  function handle(response: Notifications.NotificationResponse | null): void {
+    if (response?.notification.request.identifier === ID) {
+      // The system would hand the same tap to every later listener.
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+  }
+
+  // The library's hook would ignore every tap after the first, since they share one identifier.
+  const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+  handle(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
 }

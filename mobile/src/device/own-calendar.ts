@@ -3,7 +3,14 @@ import * as Calendar from 'expo-calendar';
 
 import palette from '@/styles/palette.json';
 
+import { permissionGate } from './permission';
+
 const NAME = 'AI Vocabulary';
+
+export const calendarPermission = permissionGate(
+  Calendar.getCalendarPermissionsAsync,
+  Calendar.requestCalendarPermissionsAsync,
+);
 
 export async function findOwnCalendar(): Promise<string | undefined> {
   const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);

@@ -1,8 +1,9 @@
 import { notificationPermission, setDailyNotification } from '@/device/notification';
 import { useSettings } from '@/state/settings';
 
-export async function refreshDailyNotification(): Promise<void> {
+import { createMirror } from './create-mirror';
+
+export const notificationMirror = createMirror(async () => {
   const { onboarded, reminderTime } = useSettings.getState();
-  const wanted = onboarded && (await notificationPermission?.check()) === 'granted';
-  await setDailyNotification(wanted ? reminderTime : null);
-}
+  return onboarded && (await notificationPermission?.check()) === 'granted' ? reminderTime : null;
+}, setDailyNotification);

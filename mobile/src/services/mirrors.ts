@@ -1,28 +1,49 @@
+import { onBackground } from '@/device/backgrounding';
 import { onForeground } from '@/device/foreground';
 import { onCommit } from '@/storage/database';
 
-import { refreshDailyNotification } from './daily-notification';
-import { tidyReminders } from './reminders';
+import type { Mirror } from './create-mirror';
+import { dailyEventMirror } from './daily-event';
+import { notificationMirror } from './daily-notification';
+import { remindersMirror } from './reminders';
+import { widgetMirror } from './widget';
 
 const SETTLE_MS = 1500;
 
-/** Each of these makes something outside the database agree with it, and is safe to run at any time. */
-const MIRRORS = [tidyReminders, refreshDailyNotification];
+const MIRRORS = [widgetMirror, notificationMirror, remindersMirror, dailyEventMirror];
 
-/** Never fails: one mirror's fault doesn't stop the rest, and it is tried again at the next change. */
-export async function refreshMirrors(): Promise<void> {
-  await Promise.allSettled(MIRRORS.map((mirror) => mirror()));
+// One mirror's fault doesn't stop the rest, and it is tried again at the next change or return to the app.
+async function runAll(how: keyof Mirror): Promise<void> {
+  await Promise.allSettled(MIRRORS.map((mirror) => mirror[how]()));
+}
+
+export function refreshMirrors(): Promise<void> {
+  return runAll('refresh');
 }
 
 export function watchMirrors(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let how: keyof Mirror = 'refreshIfChanged';
 
-  function refreshSoon(): void {
+  function runNow(): void {
     clearTimeout(timer);
-    timer = setTimeout(refreshMirrors, SETTLE_MS);
+    void runAll(how);
+    how = 'refreshIfChanged';
   }
 
-  const stops = [onCommit(refreshSoon), onForeground(refreshSoon), () => clearTimeout(timer)];
-  refreshSoon();
+  function runSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(runNow, SETTLE_MS);
+  }
+
+  // While the app was away the zone, a permission or the calendar itself may have changed.
+  function catchUp(): void {
+    how = 'refresh';
+    runSoon();
+  }
+
+  // Timers stop once the learner leaves, which is just when the widget comes into view.
+  const stops = [onCommit(runSoon), onForeground(catchUp), onBackground(runNow), () => clearTimeout(timer)];
+  catchUp();
   return () => stops.forEach((stop) => stop());
 }

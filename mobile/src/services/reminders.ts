@@ -5,16 +5,17 @@ import type { Day } from '@vocab/core/study-day';
 import { createURL } from 'expo-linking';
 
 import { now } from '@/device/clock';
-import { newId } from '@/device/ids';
 import { reminders } from '@/device/reminders';
-import type { ReminderDraft, ReminderList } from '@/device/reminders/types';
+import type { ReminderDraft, ReminderList, SystemReminder } from '@/device/reminders/types';
 import { useSettings } from '@/state/settings';
 import { read, write } from '@/storage/database';
+import { linkSummary } from '@/storage/link-summary';
 import { insertLink, linkedWordIds } from '@/storage/reminder-links';
 import { dueHeadwords } from '@/storage/study-queue';
 import { wordsByIds } from '@/storage/words';
 
-import { saveSettings } from './settings';
+import { createMirror } from './create-mirror';
+import { ownTag } from './own-tag';
 
 export interface ReminderReport {
   added: number;
@@ -29,6 +30,9 @@ const MARKER = /vocab-ref:(?<wordId>[\da-f-]{36})\/(?<day>\d{4}-\d\d-\d\d)\/(?<t
 
 const exclusively = oneAtATime();
 
+// Only these are ever reopened, so one that the learner ticked off stays done. Undo doesn't outlive the app either.
+const tickedOff = new Set<SystemReminder & { wordId: string; day: Day }>();
+
 function draftFor({ id, headword }: DueWord, day: Day, tag?: string): ReminderDraft {
   // The link opens the front of the card, so the reminder gives nothing away.
   const link = createURL('/review', { queryParams: { word: id } });
@@ -41,12 +45,6 @@ async function markedReminders(list: ReminderList) {
     const { wordId, day, tag } = MARKER.exec(reminder.notes)?.groups ?? {};
     return wordId && day ? [{ ...reminder, wordId, day, tag }] : [];
   });
-}
-
-async function ownTag(): Promise<string> {
-  const reminderTag = useSettings.getState().reminderTag ?? newId().slice(-8);
-  await saveSettings({ reminderTag });
-  return reminderTag;
 }
 
 async function addToList(list: ReminderList, due: DueWord[], day: Day, onProgress: (done: number) => void) {
@@ -94,28 +92,41 @@ export function addTodaysReminders(onProgress: (done: number) => void): Promise<
   });
 }
 
-/** Ticks off our reminders whose word is no longer due, and removes those whose word is gone. */
-export function tidyReminders(): Promise<void> {
-  return exclusively(async () => {
-    const { reminderTag } = useSettings.getState();
-    if (reminders.kind !== 'list' || !reminderTag || (await reminders.permission.check()) !== 'granted') {
-      return;
+async function tidy(list: ReminderList, tag: string): Promise<void> {
+  const own = (await markedReminders(list)).filter((item) => item.tag === tag);
+  const wordIds = [...own, ...tickedOff].map((item) => item.wordId);
+  const words = new Map((await read((db) => wordsByIds(db, wordIds))).map((word) => [word.id, word]));
+  for (const item of own) {
+    const word = words.get(item.wordId);
+    if (!word) {
+      await list.remove(item);
+    } else if (!item.done && !isDue(word, item.day)) {
+      await list.complete(item);
+      tickedOff.add(item);
     }
-    const own = (await markedReminders(reminders)).filter((item) => item.tag === reminderTag);
-    const words = await read((db) =>
-      wordsByIds(
-        db,
-        own.map((item) => item.wordId),
-      ),
-    );
-    const byId = new Map(words.map((word) => [word.id, word]));
-    for (const item of own) {
-      const word = byId.get(item.wordId);
-      if (!word) {
-        await reminders.remove(item);
-      } else if (!item.done && !isDue(word, item.day)) {
-        await reminders.complete(item);
-      }
+  }
+  for (const item of tickedOff) {
+    const word = words.get(item.wordId);
+    if (word && !isDue(word, item.day)) {
+      continue;
     }
-  });
+    if (word && !own.some((other) => other.wordId === word.id && !other.done)) {
+      await list.reopen(item, draftFor(word, item.day, tag));
+    }
+    tickedOff.delete(item);
+  }
 }
+
+/** Ticks off our reminders whose word is no longer due, reopens them after Undo, and removes those whose word is gone. */
+export const remindersMirror = createMirror(
+  async () => {
+    const tag = useSettings.getState().reminderTag;
+    return tag && { tag, links: await read(linkSummary) };
+  },
+  (inputs) =>
+    exclusively(async () => {
+      if (inputs && reminders.kind === 'list' && (await reminders.permission.check()) === 'granted') {
+        await tidy(reminders, inputs.tag);
+      }
+    }),
+);

@@ -17,3 +17,30 @@ export async function scheduleNotificationAsync({ identifier = randomUUID(), ...
 export async function cancelScheduledNotificationAsync(identifier) {
   phone.notifications.delete(identifier);
 }
+
+export async function dismissNotificationAsync(identifier) {
+  phone.deliveredNotifications.delete(identifier);
+}
+
+export function setNotificationHandler(handler) {
+  phone.notificationHandler = handler;
+}
+
+export const getLastNotificationResponse = () => phone.notificationResponse;
+
+export function clearLastNotificationResponse() {
+  phone.notificationResponse = null;
+}
+
+export function addNotificationResponseReceivedListener(listener) {
+  const listeners = phone.notificationListeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+/** The learner taps the scheduled notification, whether or not the app is running. */
+export function tapNotification() {
+  const [identifier] = phone.notifications.keys();
+  const response = { notification: { request: { identifier } } };
+  phone.notificationResponse = response;
+  phone.notificationListeners.forEach((listener) => listener(response));
+}

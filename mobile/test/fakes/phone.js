@@ -8,9 +8,19 @@ export const DENIED = { granted: false, canAskAgain: false };
 
 export const phone = {};
 
+export const calendarNamed = (title, details) => ({
+  id: title.toLowerCase(),
+  title,
+  name: title,
+  ownerAccount: 'learner',
+  source: { name: 'learner@example.com' },
+  allowsModifications: true,
+  ...details,
+});
+
 export function newPhone() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'vocab-phone-'));
-  ['databases', 'cache'].forEach((name) => fs.mkdirSync(path.join(folder, name)));
+  ['databases', 'cache', 'documents'].forEach((name) => fs.mkdirSync(path.join(folder, name)));
   Object.assign(phone, {
     folder,
     zone: 'UTC',
@@ -19,11 +29,17 @@ export function newPhone() {
     calendarAccess: GRANTED,
     notificationAccess: GRANTED,
     notifications: new Map(),
+    deliveredNotifications: new Set(),
+    notificationHandler: null,
+    notificationResponse: null,
+    notificationListeners: new Set(),
+    appGroup: new Map(),
+    widgetUpdates: [],
     vibrations: [],
     keychain: new Map(),
     pickedFile: null,
     sharedFile: null,
-    calendars: [{ id: 'personal', name: 'Personal', ownerAccount: 'learner', allowsModifications: true }],
+    calendars: [calendarNamed('Personal')],
     defaultCalendar: 'personal',
     calendarItems: [],
     /** Called before each SQL statement and calendar change. It may throw. */

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { deleteAllData } from '@/services/delete-all';
-import { addTodaysReminders, tidyReminders } from '@/services/reminders';
+import { addTodaysReminders, remindersMirror } from '@/services/reminders';
 import { deleteWord } from '@/services/words';
 
 import { DENIED, failStep, GRANTED, phone, stopFailing } from '../fakes/phone';
@@ -21,6 +21,7 @@ const onIos = Platform.OS === 'ios';
 const TITLES = madeUpWords(4).map((word) => `Review “${word}”`);
 
 const add = () => addTodaysReminders(() => undefined);
+const tidyReminders = remindersMirror.refresh;
 const openTitles = () =>
   phone.calendarItems
     .filter((item) => !item.completed)

@@ -78,7 +78,7 @@ describe('the Photo tab', () => {
     await tap('Photo', 'tab');
   }
 
-  test('explains a denied camera and opens Settings', async () => {
+  test('check 6: photo, permission denied', async () => {
     phone.camera = DENIED;
     await openPhotoTab();
     expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();

@@ -1,11 +1,13 @@
 // Only native modules and the network are faked. Everything in src runs as it ships.
 import axios from 'axios';
+import { NativeModules } from 'react-native';
 
 import { DEFAULT_SETTINGS, useSettings } from '@/state/settings';
 import { closeDatabase } from '@/storage/database';
 
 import { discardPhone, phone as mockPhone, newPhone, stopFailing } from '../fakes/phone';
 import { adapter, resetServer } from '../fakes/server';
+import { androidWidget, extensionStorage } from '../fakes/widgets';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -21,7 +23,7 @@ jest.mock('expo-calendar/build/ExpoCalendar', () => require('../fakes/calendar')
 jest.mock('expo-notifications', () => require('../fakes/notifications'));
 jest.mock('expo-secure-store', () => require('../fakes/secure-store'));
 jest.mock('expo-speech-recognition', () => require('../fakes/speech-recognition'));
-jest.mock('expo-file-system', () => require('../fakes/file-system'));
+jest.mock('expo-file-system', () => require('../fakes/documents'));
 jest.mock('expo-document-picker', () => require('../fakes/file-system'));
 jest.mock('expo-sharing', () => require('../fakes/file-system'));
 jest.mock('expo-image-manipulator', () => ({}));
@@ -53,6 +55,8 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 });
 
 axios.defaults.adapter = adapter;
+globalThis.expo.modules.ExtensionStorage = extensionStorage;
+NativeModules.AndroidWidget = androidWidget;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2025-06-02T12:00Z') });

@@ -5,11 +5,11 @@ import { notificationPermission } from '@/device/notification';
 import type { PermissionGate } from '@/device/permission';
 import { useAction } from '@/hooks/use-action';
 import { usePermission } from '@/hooks/use-permission';
-import { refreshDailyNotification } from '@/services/daily-notification';
+import { notificationMirror } from '@/services/daily-notification';
 
 function PhoneStatus({ gate }: { gate: PermissionGate }) {
   const { granted, denied, request } = usePermission(gate);
-  const allow = useAction(() => request().then(refreshDailyNotification));
+  const allow = useAction(() => request().then(notificationMirror.refresh));
   if (denied) {
     return <PermissionNotice text="Notifications are off, so nothing will remind you at this time." />;
   }

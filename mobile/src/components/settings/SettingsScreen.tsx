@@ -28,7 +28,11 @@ export function SettingsScreen() {
       <Section title="Study">
         <StudyPlanRows />
         <RowGroup>
-          <ButtonRow icon="calendar" label="Reminders" onPress={() => router.push('/schedule')} />
+          <ButtonRow
+            icon="calendar"
+            label="Reminders and calendar"
+            onPress={() => router.push('/schedule')}
+          />
         </RowGroup>
       </Section>
       <Section title="Look and feel">

@@ -11,6 +11,7 @@ import { useColours, useScheme } from '@/hooks/use-colours';
 import { useStartup } from '@/hooks/use-startup';
 import { queryClient } from '@/hooks/use-stored';
 
+import { NotificationTaps } from './NotificationTaps';
 import { StartupProblem } from './StartupProblem';
 
 /** Shows the app once the learner's data is open. */
@@ -34,6 +35,7 @@ export function AppShell({ children }: { children: ReactNode }) {
           <ActionSheetProvider>
             <View className="flex-1 bg-page">
               {status === 'ready' && children}
+              {status === 'ready' && <NotificationTaps />}
               {status !== 'ready' && status !== 'opening' && <StartupProblem fault={status} onRetry={open} />}
               <Toasts />
               <StatusBar style={dark ? 'light' : 'dark'} />

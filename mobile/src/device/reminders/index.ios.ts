@@ -23,6 +23,12 @@ function detailsOf({ title, notes, link, day }: ReminderDraft): Calendar.Reminde
   return { title, notes, url: link, allDay: true, startDate: noon, dueDate: noon };
 }
 
+async function setCompleted(id: string, completed: boolean): Promise<void> {
+  // An update blanks the title, notes and location unless they are sent again.
+  const { title, notes, location } = await Calendar.getReminderAsync(id);
+  await Calendar.updateReminderAsync(id, { title, notes, location, completed });
+}
+
 export const reminders: Reminders = {
   kind: 'list',
   destination: 'Reminders',
@@ -58,11 +64,15 @@ export const reminders: Reminders = {
     }
   },
 
-  async complete({ id }) {
-    // An update blanks the title, notes and location unless they are sent again.
-    const { title, notes, location } = await Calendar.getReminderAsync(id);
-    await Calendar.updateReminderAsync(id, { title, notes, location, completed: true });
-  },
+  complete: ({ id }) => setCompleted(id, true),
+
+  reopen: ({ id }) =>
+    setCompleted(id, false).catch((error: { code?: string }) => {
+      // One that the learner has cleared away stays gone.
+      if (error.code !== 'ERR_REMINDER_NOT_FOUND') {
+        throw error;
+      }
+    }),
 
   remove: ({ id }) => Calendar.deleteReminderAsync(id),
 };

@@ -25,6 +25,8 @@ export interface ReminderList {
   create(draft: ReminderDraft): Promise<string>;
   /** Ticks a reminder off, or removes it where nothing can be ticked. */
   complete(reminder: SystemReminder): Promise<void>;
+  /** Takes back `complete`. The draft makes the reminder again where that removed it. */
+  reopen(reminder: SystemReminder, draft: ReminderDraft): Promise<void>;
   remove(reminder: SystemReminder): Promise<void>;
 }
 
