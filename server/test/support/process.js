@@ -2,10 +2,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+// Nothing else is passed on, so that no real database, model or mail server is ever used.
+const postgresLogin = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => name.startsWith('PG')),
+);
+
 /** Starts the server as its own process on a free port. `command` is what follows `node`. */
 export async function launchServer(command, settings) {
   const child = spawn(process.execPath, command, {
-    env: { ...process.env, PORT: '0', ...settings },
+    env: { ...postgresLogin, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
