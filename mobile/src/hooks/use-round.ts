@@ -10,9 +10,16 @@ export type Round = ReturnType<typeof useRound>;
 
 export function useRound(source: RoundSource) {
   const [round] = useState(() => createRound(source));
-  useEffect(() => void round.start().catch(showFailure), [round]);
+  const [loadFailed, setLoadFailed] = useState(false);
+  useEffect(() => {
+    if (!loadFailed) {
+      round.start().catch(() => setLoadFailed(true));
+    }
+  }, [round, loadFailed]);
   return {
     ...useStore(round.store),
+    loadFailed,
+    retryLoad: () => setLoadFailed(false),
     reveal: round.reveal,
     start: () => round.start().catch(showFailure),
     answer: (correct: boolean) => round.answer(correct).catch(showFailure),

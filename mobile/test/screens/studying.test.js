@@ -64,6 +64,17 @@ test('an answer that cannot be saved says so and keeps its card', async () => {
   expect((await tablesOnDisk()).reviews).toHaveLength(2);
 });
 
+test('a review that cannot be loaded says so, and loads on another try', async () => {
+  await openWithDueWords(1, '/');
+  await wait(5000);
+  failStep(1);
+  await tap('Review');
+  expect(await screen.findByText(/could not be loaded/)).toBeOnTheScreen();
+
+  await tap('Try again');
+  expect(await screen.findByTestId('cards-left')).toHaveTextContent('1 left');
+});
+
 test('an unreadable database shows an error, not a fresh start, and is left alone', async () => {
   await skipOnboarding();
   await closeDatabase();

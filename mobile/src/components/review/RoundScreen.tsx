@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 
 import { Button, TextButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { Waiting } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Txt } from '@/components/ui/Txt';
 import { HAS_KEYBOARD } from '@/device/keys';
 import { useKeys } from '@/hooks/use-keys';
@@ -63,7 +63,7 @@ function RoundScreen({ source }: { source: RoundSource }) {
   if (!round.queue) {
     return (
       <Screen header={header}>
-        <Skeleton />
+        <Waiting failed={round.loadFailed} onRetry={round.retryLoad} />
       </Screen>
     );
   }
