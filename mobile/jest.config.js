@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ALSO_COMPILED = ['victory', '@bacons', '@exodus/bytes'];
+const ALSO_COMPILED = ['victory', '@bacons', '@exodus/bytes', 'n2words'];
 
 const project = (platform, folders) => ({
   preset: `jest-expo/${platform}`,

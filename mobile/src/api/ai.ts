@@ -3,14 +3,18 @@ import {
   enrichedWordSchema,
   extractReplySchema,
   healthSchema,
+  pronunciationReplySchema,
   type EnrichedWord,
   type ExtractReply,
   type Health,
 } from '@vocab/core/api/ai';
+import type { Phoneme } from '@vocab/core/api/fields';
 
 import { createClient } from './http';
 
 const PHOTO_TIMEOUT_MS = 90_000;
+// The learner's attempt waits for this answer before it is saved.
+const PHONEMES_TIMEOUT_MS = 4000;
 
 const client = createClient();
 
@@ -35,4 +39,13 @@ export async function askToReadPhoto(image: string): Promise<ExtractReply> {
   return extractReplySchema.parse(
     (await client.post('/ai/extract', { image }, { timeout: PHOTO_TIMEOUT_MS })).data,
   );
+}
+
+export async function askForPhonemes(transcript: string, phonetic: string): Promise<Phoneme[]> {
+  const { data } = await client.post(
+    '/ai/pronunciation',
+    { transcript, phonetic },
+    { timeout: PHONEMES_TIMEOUT_MS },
+  );
+  return pronunciationReplySchema.parse(data).phonemes;
 }

@@ -2,6 +2,8 @@ import { LearnerError } from '@vocab/core/learner-error';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { freeAudioForPlayback } from './speech/listen';
+
 const ENGINE_TIMEOUT_MS = 2000;
 
 async function englishVoice(): Promise<Speech.Voice | undefined> {
@@ -14,8 +16,11 @@ async function englishVoice(): Promise<Speech.Voice | undefined> {
   return english.find((voice) => /^en[-_]US/.test(voice.language)) ?? english[0];
 }
 
+export const stopSpeaking = () => Speech.stop();
+
 export async function say(text: string): Promise<void> {
-  await Speech.stop();
+  await stopSpeaking();
+  freeAudioForPlayback();
   // iOS always has an English voice, and its own choice is better than the first that it lists.
   if (Platform.OS === 'ios') {
     Speech.speak(text, { language: 'en-US' });

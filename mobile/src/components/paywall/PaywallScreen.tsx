@@ -17,7 +17,12 @@ import { useRestorePurchases } from '@/hooks/use-restore-purchases';
 import { useStored } from '@/hooks/use-stored';
 import { loadPlans, subscribe } from '@/services/pro';
 
-const BENEFITS = ['Unlimited imports', 'Detailed reports'];
+const BENEFITS = [
+  'Unlimited imports',
+  'Sound-by-sound pronunciation feedback',
+  'Sync across your devices',
+  'The detailed report',
+];
 const PLAN_NAMES: Record<PlanId, string> = { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' };
 
 function PlanOption({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onChoose(): void }) {

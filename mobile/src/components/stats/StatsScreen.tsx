@@ -31,7 +31,7 @@ function Trends({
   trend: Awaited<ReturnType<typeof loadTrend>>;
 }) {
   const labelOf = period === 'daily' ? weekday : shortDate;
-  const series = (field: 'reviews' | 'accuracy') =>
+  const series = (field: 'reviews' | 'accuracy' | 'pronunciation') =>
     points.map((point) => ({ label: labelOf(point.start), value: point[field] }));
   const span = period === 'daily' ? 'in 7 days' : 'in 7 weeks';
   return (
@@ -39,10 +39,25 @@ function Trends({
       <Tiles>
         <Tile testID="review-total" value={overall.reviews} caption={`Reviews ${span}`} />
         <Tile value={overall.introduced} caption={`New words ${span}`} />
+      </Tiles>
+      <Tiles>
         <Tile value={overall.accuracy} unit="%" caption="Accuracy" tone="link" />
+        <Tile
+          testID="pronunciation-average"
+          value={overall.pronunciation}
+          caption="Pronunciation"
+          tone="link"
+        />
       </Tiles>
       <Chart title="Reviews" shape="bars" points={series('reviews')} empty={NO_ANSWERS} />
       <Chart title="Accuracy (%)" shape="dots" max={100} points={series('accuracy')} empty={NO_ANSWERS} />
+      <Chart
+        title="Average pronunciation score"
+        shape="dots"
+        max={100}
+        points={series('pronunciation')}
+        empty="Open a word and choose Practise pronunciation. Your scores show here."
+      />
     </>
   );
 }

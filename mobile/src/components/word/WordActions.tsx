@@ -30,6 +30,11 @@ export function WordActions({ word }: { word: Word }) {
 
   return (
     <RowGroup>
+      <ButtonRow
+        icon="microphone"
+        label="Practise pronunciation"
+        onPress={() => router.push(`/pronunciation/${word.id}`)}
+      />
       {word.stage !== 'new' && (
         <ButtonRow
           icon="today"

@@ -1,0 +1,1 @@
+export { PronunciationScreen as default } from '@/components/pronunciation/PronunciationScreen';
