@@ -8,7 +8,7 @@ import { newId } from '@/device/ids';
 import { read, write, type Tx } from '@/storage/database';
 import { insertReview, removeReview } from '@/storage/history';
 import { dueWords, newWords } from '@/storage/study-queue';
-import { updateWord, wordById } from '@/storage/words';
+import { updateProgress, wordById } from '@/storage/words';
 
 import { activityOn } from './today';
 
@@ -36,7 +36,7 @@ export function loadRound(source: RoundSource): Promise<Word[]> {
 // Extra practice moves nothing and keeps its stamp, so that it can't undo a real review made on another device.
 async function moveWord({ db }: Tx, from: Word, to: Word, progressAt: number): Promise<void> {
   if (!sameProgress(from, to)) {
-    await updateWord(db, from.id, { ...progressOf(to), progressAt });
+    await updateProgress(db, from.id, progressOf(to), progressAt);
   }
 }
 

@@ -16,7 +16,10 @@ export function among(column: Column, values: string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** Inserts rows as one JSON value a statement, which is far quicker than binding each cell. */
+/**
+ * Inserts rows as one JSON value a statement, which is far quicker than binding each cell. A column that is the
+ * same in every row goes in once, since SQLite spends longer on picking cells out of JSON than on storing them.
+ */
 export async function insertRows<Table extends SQLiteTable>(
   db: Db,
   table: Table,
@@ -24,12 +27,20 @@ export async function insertRows<Table extends SQLiteTable>(
   onConflict: SQL = sql``,
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
+  const fields = columns.map(([field]) => field);
   const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
-  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
   for (const chunk of chunked<Record<string, unknown>>(rows, ROWS_PER_STATEMENT)) {
-    const json = JSON.stringify(chunk.map((row) => columns.map(([field]) => row[field])));
+    const [first = {}] = chunk;
+    const varying = fields.filter((field) => chunk.some((row) => row[field] !== first[field]));
+    // The choice is bound, so that each table has one SQL text to prepare.
+    const cells = fields.map((field) => {
+      const place = varying.indexOf(field);
+      return place < 0 ? [null, JSON.stringify([first[field]])] : [`$[${place}]`, null];
+    });
+    const picks = cells.map(([path, shared]) => sql`coalesce(${shared} ->> 0, value ->> ${path})`);
+    const json = JSON.stringify(chunk.map((row) => varying.map((field) => row[field])));
     await db.run(
-      sql`INSERT INTO ${table} (${names}) SELECT ${cells} FROM json_each(${json}) WHERE true ${onConflict}`,
+      sql`INSERT INTO ${table} (${names}) SELECT ${sql.join(picks, sql`, `)} FROM json_each(${json}) WHERE true ${onConflict}`,
     );
   }
 }

@@ -4,10 +4,18 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { words } from './schema';
-import { selectWords } from './words';
+import { builtOnce, selectWords } from './words';
+
+const selectDue = builtOnce((db) =>
+  selectWords(db)
+    .where(lte(words.dueDay, sql.placeholder('today')))
+    .orderBy(words.dueDay, words.position)
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
 
 export function dueWords(db: Db, today: Day, limit: number): Promise<Word[]> {
-  return selectWords(db).where(lte(words.dueDay, today)).orderBy(words.dueDay, words.position).limit(limit);
+  return selectDue(db).all({ today, limit });
 }
 
 export function dueHeadwords(db: Db, today: Day) {

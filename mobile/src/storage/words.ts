@@ -1,6 +1,6 @@
 import { headwordKey } from '@vocab/core/headword';
 import type { Word } from '@vocab/core/records';
-import type { Stage } from '@vocab/core/schedule';
+import { NEW_PROGRESS, type Progress, type Stage } from '@vocab/core/schedule';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { among, insertRows } from './bulk';
@@ -13,8 +13,21 @@ export function selectWords(db: Db) {
   return db.select(wordColumns).from(words);
 }
 
+/** Builds a query once, where writing out its SQL would take longer than running it. */
+export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
+  const built = new WeakMap<Db, Query>();
+  return (db) => {
+    const query = built.get(db) ?? build(db);
+    built.set(db, query);
+    return query;
+  };
+}
+
+const byId = eq(words.id, sql.placeholder('id'));
+const selectById = builtOnce((db) => selectWords(db).where(byId).prepare());
+
 export async function wordById(db: Db, id: string): Promise<Word | null> {
-  return (await selectWords(db).where(eq(words.id, id)).get()) ?? null;
+  return (await selectById(db).get({ id })) ?? null;
 }
 
 export function wordsByIds(db: Db, ids: string[]): Promise<Word[]> {
@@ -75,6 +88,21 @@ export async function updateWord(db: Db, id: string, patch: Partial<Word>): Prom
     .update(words)
     .set({ ...patch, key })
     .where(eq(words.id, id));
+}
+
+const updateProgressById = builtOnce((db) => {
+  const fields = [...Object.keys(NEW_PROGRESS), 'progressAt'];
+  const slots = Object.fromEntries(fields.map((field) => [field, sql`${sql.placeholder(field)}`]));
+  return db.update(words).set(slots).where(byId).prepare();
+});
+
+export async function updateProgress(
+  db: Db,
+  id: string,
+  progress: Progress,
+  progressAt: number,
+): Promise<void> {
+  await updateProgressById(db).run({ ...progress, id, progressAt });
 }
 
 export async function removeWord(db: Db, id: string): Promise<void> {
