@@ -8,6 +8,9 @@ import { phone } from './phone';
 
 const open = new Set();
 
+/** No test cuts the power, and waiting for the disk would take most of the run. A phone's setting is FULL. */
+export const disk = { synchronous: 'OFF' };
+
 export const databasePath = (name) => path.join(phone.folder, 'databases', name);
 
 const isOpen = (name) => [...open].some((database) => database.name === name);
@@ -23,8 +26,7 @@ function tryPragma(native, pragma) {
 export async function openDatabaseAsync(name) {
   // As on a phone, foreign keys are off until the app turns them on.
   const native = new DatabaseSync(databasePath(name), { enableForeignKeyConstraints: false });
-  // No test cuts the power, and waiting for the disk would take most of the run.
-  tryPragma(native, 'synchronous = OFF');
+  tryPragma(native, `synchronous = ${disk.synchronous}`);
   const database = {
     name,
     native,
