@@ -1,6 +1,6 @@
 import { now } from '@/device/clock';
 import { newId } from '@/device/ids';
-import { useSettings } from '@/state/settings';
+import { useSettings, type Settings } from '@/state/settings';
 import { isSignedIn } from '@/state/sync';
 import { removeRecords } from '@/storage/all-records';
 import { write } from '@/storage/database';
@@ -9,13 +9,23 @@ import { resetSettings, storeSettings } from '@/storage/settings';
 
 import { eraseTraces } from './erase-traces';
 
+const KEPT: (keyof Settings)[] = [
+  // The plan is not study data.
+  'proExpiresAt',
+  'importsThisMonth',
+  'monthKey',
+  // These find what is still to be removed outside the database.
+  'reminderTag',
+  'calendarEventId',
+  'account',
+];
+
 /** Wipes the device at once. The note of the wipe stays, with the token, until sync has delivered it. */
 export async function deleteAllData(): Promise<void> {
   await write(async (tx) => {
     await stopTracking(tx.db);
     await removeRecords(tx.db);
-    // The plan is not study data, and the tag lets reminders that can't be removed now be found later.
-    await resetSettings(tx, ['proExpiresAt', 'importsThisMonth', 'monthKey', 'reminderTag', 'account']);
+    await resetSettings(tx, KEPT);
     const { account } = useSettings.getState();
     if (isSignedIn(account)) {
       await storeSettings(tx, { account: { ...account, state: 'leaving', wipe: newId() } }, now().at);

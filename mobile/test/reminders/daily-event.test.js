@@ -165,6 +165,14 @@ test('a new install takes over the old one’s event, and the old one adds none 
   expect(phone.calendarItems).toMatchObject(takenOver);
 });
 
+test('delete-all removes the event from a hidden calendar', async () => {
+  phone.calendars.push(calendarNamed('School'));
+  await turnOn('school');
+  phone.calendars[1].isVisible = false;
+  await deleteAllData();
+  expect(phone.calendarItems).toEqual([]);
+});
+
 test('an event that outlives delete-all for want of permission goes once it is back', async () => {
   await turnOn();
   phone.calendarAccess = DENIED;

@@ -58,7 +58,8 @@ export function SettingsScreen() {
       <Section title="Your data">
         <DataRows />
         <Txt kind="caption">
-          Your words stay on this device. To move to a new phone, back up to a file and restore it there.
+          Without sync, your words stay on this device. To move to a new phone, back up to a file and restore
+          it there.
         </Txt>
       </Section>
     </Screen>
