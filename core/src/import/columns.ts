@@ -28,8 +28,9 @@ function describeColumn(rows: TableRow[], index: number): Column {
   const cells = rows.map((row) => row.cells[index] ?? '').filter(Boolean);
   const texts = cells.map(plainText);
   const isWord = (text: string) => holdsWord(text) && !isPlainlyGloss(splitGloss(text).head);
-  const words = texts.filter(isWord).length;
-  const glosses = texts.filter((text) => !isWord(text) && isPlainlyGloss(text)).length;
+  const rest = texts.filter((text) => !isWord(text));
+  const words = texts.length - rest.length;
+  const glosses = rest.filter(isPlainlyGloss).length;
   const repeats = texts.length >= 3 && new Set(texts).size <= Math.max(1, texts.length / 3);
   const kindOfWords = repeats ? 'labels' : 'words';
   const kindOfRest = glosses * 2 > rows.length ? 'glosses' : 'other';

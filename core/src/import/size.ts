@@ -1,11 +1,13 @@
 import { MAX_IMPORT_BYTES } from '../limits';
 import { TOO_LARGE_TEXT } from './unreadable-list-error';
 
-// Time goes by the number of entries, not by bytes. Real words reach the byte limit before this one.
-const MOST_ITEMS = 300_000;
-const ITEM = /[^\s\u0085,;|，；、•][^\t-\r\u0085\u2028\u2029,;|，；、•]*/;
+// Time goes by the number of entries, not by bytes. A real list reaches the byte limit before either of these.
+const MOST_LINES = 300_000;
+const MOST_CELLS = 600_000;
+const LINE = /[^\s\u0085][^\n-\r\u0085\u2028\u2029]*/;
+const CELL = /[^\s\u0085,;|，；、•][^\t-\r\u0085\u2028\u2029,;|，；、•]*/;
 const TOO_MANY_TEXT =
-  'This list has more than 300,000 lines or cells. Split it into smaller parts and import them one at a time.';
+  'This list has more than 300,000 lines or 600,000 cells. Split it into smaller parts and import them one at a time.';
 
 function hasTooManyBytes(text: string): boolean {
   let bytes = text.length;
@@ -19,13 +21,13 @@ function hasTooManyBytes(text: string): boolean {
   return bytes > MAX_IMPORT_BYTES;
 }
 
-function hasTooManyItems(text: string): boolean {
-  const item = new RegExp(ITEM, 'g');
+function hasMoreThan(most: number, pattern: RegExp, text: string): boolean {
+  const next = new RegExp(pattern, 'g');
   let count = 0;
-  while (count <= MOST_ITEMS && item.test(text)) {
+  while (count <= most && next.test(text)) {
     count += 1;
   }
-  return count > MOST_ITEMS;
+  return count > most;
 }
 
 /** Which limit the text is past, in words for the learner, or null. */
@@ -33,5 +35,5 @@ export function sizeFault(text: string): string | null {
   if (hasTooManyBytes(text)) {
     return TOO_LARGE_TEXT;
   }
-  return hasTooManyItems(text) ? TOO_MANY_TEXT : null;
+  return hasMoreThan(MOST_LINES, LINE, text) || hasMoreThan(MOST_CELLS, CELL, text) ? TOO_MANY_TEXT : null;
 }

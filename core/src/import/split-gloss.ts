@@ -50,6 +50,9 @@ const FOREIGN_THEN_WORD = new RegExp(
 const BORROWED_INITIALS = new RegExp(`^([A-Z]{1,4})\\b.{0,50}?(?= \\1[${UNSPACED_SCRIPT}])`);
 
 function splitAt(text: string, pattern: RegExp): Split {
+  if (/^[A-Za-z]*$/.test(text)) {
+    return { head: text, note: '' };
+  }
   // "T-shirt T恤": the gloss opens with the word's own letters.
   const initials = BORROWED_INITIALS.exec(text)?.[0].length ?? text.length;
   const found = text.slice(1).search(pattern) + 1;

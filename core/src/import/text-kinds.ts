@@ -24,7 +24,7 @@ const OPENS_WITH_GRAMMAR = new RegExp(
 
 // Far past any headword. Unicode normalisation takes quadratic time on a run of combining marks.
 const LONGEST_NORMALISED = 500;
-const ALREADY_NORMAL = /^[A-Za-z]+$/;
+const ALREADY_NORMAL = /^[!-~]+(?: [!-~]+)*$/;
 
 /** The text as a headword. One that is far too long is left so, and stays invalid. */
 export function asHeadword(text: string): string {

@@ -145,8 +145,10 @@ describe('limits', () => {
     expect(() => parseList('词'.repeat(MAX_IMPORT_BYTES / 2))).toThrow('larger than 2 MB');
   });
 
-  test.each(['a\n', 'a,', 'a\t', 'a|', 'a\u2028'])('too many of %j are refused', (unit) => {
-    expect(() => parseList(unit.repeat(300_001))).toThrow('more than 300,000 lines or cells');
+  test.each(['a\n', ',\n', 'a,', 'a\t', 'a|', 'a\u2028'])('too many of %j are refused', (unit) => {
+    expect(() => parseList(unit.repeat(/[\n\u2028]/.test(unit) ? 300_001 : 600_001))).toThrow(
+      'lines or 600,000 cells',
+    );
   });
 
   test('a pile of combining marks is flagged, not sorted', () => {
