@@ -21,7 +21,8 @@ async function buildServer() {
   const { build } = await import('esbuild');
   rmSync('dist/server', { recursive: true, force: true });
   await build({
-    entryPoints: ['server/src/main.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/photo/reader-process.ts'],
+    entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,
     splitting: true,

@@ -40,7 +40,7 @@ async function main(): Promise<void> {
     return;
   }
   const settings = readSettings(process.env);
-  // Imported late, so that help and a bad setting don't wait for the dictionaries.
+  // Imported late, so that help and a bad setting don't wait for the server's libraries.
   const { startServer } = await import('./server');
   const starting = startServer(settings);
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -5,8 +5,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { getRequestListener } from '@hono/node-server';
 
-import { createApp } from './app';
 import { openDatabase } from './db/database';
+import { acceptFirst } from './http/accept-first';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
 
@@ -43,7 +43,8 @@ async function drain(server: Server): Promise<void> {
 }
 
 async function openServices(settings: Settings) {
-  const database = await openDatabase(settings);
+  // The dictionaries load while the database reads and compiles its engine.
+  const [database, { createApp }] = await Promise.all([openDatabase(settings), import('./app')]);
   return { database, app: createApp(settings, database.db) };
 }
 
@@ -52,9 +53,13 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   const url = await listen(server, settings);
   const opening = openServices(settings);
+  const accepted = acceptFirst(server);
   server.on(
     'request',
-    getRequestListener(async (request, bindings) => (await opening).app.routes.fetch(request, bindings)),
+    getRequestListener(async (request, bindings) => {
+      await accepted();
+      return (await opening).app.routes.fetch(request, bindings);
+    }),
   );
   const { app, database } = await opening.catch(async (error: unknown) => {
     await drain(server);

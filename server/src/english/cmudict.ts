@@ -1,8 +1,10 @@
 import { dictionary } from 'cmu-pronouncing-dictionary';
 
+const withoutComment = (text: string) => (text.includes('#') ? text.replace(/ #.*/, '') : text);
+
 function entry(key: string): string | undefined {
   // "constructor" is a word, and a property of every object.
-  return Object.hasOwn(dictionary, key) ? dictionary[key]?.replace(/ #.*/, '') : undefined;
+  return Object.hasOwn(dictionary, key) ? withoutComment(dictionary[key] ?? '') : undefined;
 }
 
 /** Each way to say a lower-case word, in ARPAbet, in CMUdict's order. */
@@ -20,10 +22,10 @@ let spellingsBySound: Map<string, string[]> | undefined;
 export function indexSounds(): Map<string, string[]> {
   if (!spellingsBySound) {
     spellingsBySound = new Map();
-    for (const key in dictionary) {
-      const sound = entry(key) ?? '';
+    for (const key of Object.keys(dictionary)) {
+      const sound = withoutComment(dictionary[key] ?? '');
       const word = key.endsWith(')') ? key.slice(0, key.indexOf('(')) : key;
-      spellingsBySound.set(sound, [...(spellingsBySound.get(sound) ?? []), word]);
+      spellingsBySound.set(sound, spellingsBySound.get(sound)?.concat(word) ?? [word]);
     }
   }
   return spellingsBySound;

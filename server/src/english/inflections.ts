@@ -31,6 +31,7 @@ const MISSING_FROM_LEMMATIZER = new Map<string, Inflection>([
   ['farthest', { base: 'far', wordClass: 'adjective', name: 'superlative' }],
   ['furthest', { base: 'far', wordClass: 'adjective', name: 'superlative' }],
 ]);
+const PLAIN_ENDINGS = wordSet('s es ed ing er est');
 const PARTICIPLES = wordSet('begun drunk rung shrunk sprung stunk sung sunk swum');
 
 /** Every way to add an ending to a stem, as English spells it: hoping and hopping, but both traveled and travelled. */
@@ -107,7 +108,10 @@ function irregularInflections(word: string): Inflection[] {
     },
   ];
   // The lemmatizer also strips endings blindly (hoping gives hop), so only its irregular answers count.
-  const isPlainEnding = (base: string) => new RegExp(`^${base}?(s|es|ed|ing|er|est)$`).test(word);
+  const isPlainEnding = (base: string) =>
+    [base, base.slice(0, -1)].some(
+      (stem) => word.startsWith(stem) && PLAIN_ENDINGS.has(word.slice(stem.length)),
+    );
   const extra = MISSING_FROM_LEMMATIZER.get(word);
   return [...found.filter(({ base }) => base !== word && !isPlainEnding(base)), ...(extra ? [extra] : [])];
 }

@@ -1,4 +1,4 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { setImmediate as yieldToRequests, setTimeout as delay } from 'node:timers/promises';
 
 import type { EnrichedWord } from '@vocab/core/api/ai';
 import { EMPTY_CARD } from '@vocab/core/card';
@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 
 import { isSpelledRight } from '../english/spelling';
 import { isPlaceholder, wordsOf } from '../english/words';
+import { logFailure } from '../log-failure';
 import { cardFor, type Entry, findEntry } from './find-entry';
 import type { Library } from './library/library';
 import type { LiveModel, Outcome } from './model/live-model';
@@ -23,7 +24,8 @@ interface Lookup {
 }
 
 const UNKNOWN: Answer = { ...EMPTY_CARD, status: 'unknown', source: 'dictionary', suggestions: [] };
-const REMEMBERED_LOOKUPS = 20_000;
+const REMEMBERED_LOOKUPS = 30_000;
+const PREPARED_AT_ONCE = 50;
 
 /** For rightly spelled words that no dictionary here defines, such as most idioms. */
 function blankEntry(key: string): Entry | null {
@@ -54,7 +56,9 @@ export class Enricher {
   constructor(
     private readonly library: Library,
     private readonly model: LiveModel | null,
-  ) {}
+  ) {
+    this.prepareLibrary().catch((error: unknown) => logFailure('Preparing the library', error));
+  }
 
   async enrich(headwords: string[], fresh = false): Promise<EnrichedWord[]> {
     const lookups: [asked: string, Lookup][] = [];
@@ -75,6 +79,18 @@ export class Enricher {
         ...withOutcome(lookup, card ? outcomes?.get(headwordKey(card.headword)) : undefined),
       };
     });
+  }
+
+  /** Works out the library's sounds and homophones between requests, so that neither the start nor a learner waits. */
+  private async prepareLibrary(): Promise<void> {
+    for (const [index, key] of this.library.keys.entries()) {
+      if (index % PREPARED_AT_ONCE === 0) {
+        await delay(0, undefined, { ref: false });
+      }
+      if (!this.lookups.has(key)) {
+        await this.lookUp(key);
+      }
+    }
   }
 
   private async lookUp(asked: string): Promise<Lookup> {

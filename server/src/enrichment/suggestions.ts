@@ -13,14 +13,15 @@ const MAX_WORD_LENGTH = 24;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 function singleEdits(word: string): string[] {
-  return Array.from({ length: word.length + 1 }, (_, at) => {
-    const [head, tail] = [word.slice(0, at), word.slice(at)];
-    return [
-      head + tail.slice(1),
-      head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
-      ...ALPHABET.flatMap((letter) => [head + letter + tail, head + letter + tail.slice(1)]),
-    ];
-  }).flat();
+  const edits: string[] = [];
+  for (let at = 0; at <= word.length; at++) {
+    const [head, tail, rest] = [word.slice(0, at), word.slice(at), word.slice(at + 1)];
+    edits.push(head + rest, head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of ALPHABET) {
+      edits.push(head + letter + tail, head + letter + rest);
+    }
+  }
+  return edits;
 }
 
 /** The text with its first misspelled word put right by one edit, in every way that gives a word. */
@@ -35,10 +36,7 @@ function respellings(key: string): string[] {
 }
 
 function nearbyHeadwords(library: Library, key: string): string[] {
-  const reach = Math.min(3, Math.floor((key.length + 3) / 4));
-  return library.keys.filter(
-    (other) => Math.abs(other.length - key.length) <= reach && distance(key, other) <= reach,
-  );
+  return library.keysNear(key, Math.min(3, Math.floor((key.length + 3) / 4)));
 }
 
 const sortedLetters = (text: string) => [...text.replace(/[ -]/g, '')].sort().join('');

@@ -27,11 +27,17 @@ export const securityHeaders = secureHeaders({
   strictTransportSecurity: false,
 });
 
-/** Expo's development server serves the app from another port of the same machine. */
-export const allowLocalOrigins = cors({
+const localCors = cors({
   origin: (origin) => (/^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/.test(origin) ? origin : null),
   exposeHeaders: ['Retry-After'],
 });
+
+/** Expo's development server serves the app from another port of the same machine. */
+export const allowLocalOrigins: MiddlewareHandler = (c, next) => {
+  // The middleware turns every reply into a web stream, which phones and the app's own pages need not pay for.
+  const isCrossOrigin = c.req.header('Origin') && c.req.header('Sec-Fetch-Site') !== 'same-origin';
+  return isCrossOrigin ? localCors(c, next) : next();
+};
 
 export const noStore: MiddlewareHandler = (c, next) => {
   c.header('Cache-Control', 'no-store');

@@ -87,7 +87,7 @@ function bestTurn(points: [number, number][], around: number): { turn: number; c
 /** Dark text on white, with the ways in which it may lie. Null for a blank page. */
 export async function cleanPage(photo: GreyImage): Promise<CleanPage | null> {
   const positive = (await hasLightText(photo)) ? await toGrey(edit(photo).negate()) : photo;
-  const image = await eraseRules(await evenlyLit(positive));
+  const image = eraseRules(await evenlyLit(positive));
   const points = inkPoints(await shrink(image, INK_SAMPLE_SIDE));
   if (points.length === 0) {
     return null;

@@ -1,12 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import type { GreyImage } from './decode';
 import { median } from './layout';
 
 const INK_LEVEL = 220;
 const SMALLEST_LETTER = 6;
 const LETTERS_IN_A_RULE = 10;
-const PIXELS_A_TURN = 2 ** 17;
 
 interface Blot {
   /** Its stretch of the list of ink pixels. */
@@ -17,7 +14,7 @@ interface Blot {
 }
 
 /** Whitens the lines of a table and the edges of the sheet: joined ink that is far longer than any letter. */
-export async function eraseRules({ pixels, width, height }: GreyImage): Promise<GreyImage> {
+export function eraseRules({ pixels, width, height }: GreyImage): GreyImage {
   const unseen = Buffer.from(pixels);
   const ink = new Int32Array(pixels.length);
   const neighbours = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
@@ -31,8 +28,8 @@ export async function eraseRules({ pixels, width, height }: GreyImage): Promise<
   };
 
   for (let start = 0; start < pixels.length; start += 1) {
-    if (start % PIXELS_A_TURN === 0) {
-      await nextTurn();
+    if ((unseen[start] ?? 255) >= INK_LEVEL) {
+      continue;
     }
     const from = count;
     collect(start);
@@ -43,9 +40,6 @@ export async function eraseRules({ pixels, width, height }: GreyImage): Promise<
       right = Math.max(right, index % width);
       bottom = Math.max(bottom, index);
       neighbours.forEach((offset) => collect(index + offset));
-      if ((next + 1) % PIXELS_A_TURN === 0) {
-        await nextTurn();
-      }
     }
     const extent = Math.max(right - left, (bottom - start) / width);
     if (extent >= SMALLEST_LETTER) {

@@ -16,10 +16,9 @@ export interface Token {
 export interface Recogniser {
   /** The lines of text in a picture, each from left to right. */
   read(picture: Buffer): Promise<Token[][]>;
-  close(): Promise<void>;
 }
 
-/** Starts Tesseract on a thread of its own. */
+/** Starts Tesseract on a thread of its own, which lasts as long as the process. */
 export async function startRecogniser(): Promise<Recogniser> {
   const data = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
   const worker = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
@@ -53,9 +52,6 @@ export async function startRecogniser(): Promise<Recogniser> {
           bottom: bbox.y1,
         })),
       );
-    },
-    async close() {
-      await worker.terminate();
     },
   };
 }

@@ -8,8 +8,7 @@ import { limitBody, readJson } from '../http/json-body';
 import { checkPhoto } from './decode';
 import { PhotoError } from './photo-error';
 import { createPool, type PoolLimits } from './pool';
-import { readPhoto } from './read-photo';
-import { startRecogniser } from './recogniser';
+import { startReader } from './reader';
 
 /** As base64, which holds a file of 9 MB. */
 const MAX_REQUEST_BYTES = 12 * 1024 * 1024;
@@ -24,7 +23,7 @@ const LIMITS: PoolLimits = {
 };
 
 export function createPhotoRoutes(limits = LIMITS): { routes: Hono; close(): Promise<void> } {
-  const pool = createPool(startRecogniser, limits);
+  const pool = createPool(startReader, limits);
   const routes = new Hono();
 
   routes.post('/ai/extract', limitBody(MAX_REQUEST_BYTES), async (c) => {
@@ -33,9 +32,7 @@ export function createPhotoRoutes(limits = LIMITS): { routes: Hono; close(): Pro
     try {
       await checkPhoto(file);
       // A learner who left while the photo waited its turn costs the others nothing.
-      const lines = await pool.run(async (recogniser) =>
-        c.req.raw.signal.aborted ? [] : readPhoto(file, recogniser),
-      );
+      const lines = await pool.run(async (reader) => (c.req.raw.signal.aborted ? [] : reader.read(file)));
       const words = parseList(lines.join('\n')).entries.filter(({ kind }) => kind === 'word');
       return c.json({ words: words.map(({ text }) => text), lines } satisfies ExtractReply);
     } catch (error) {

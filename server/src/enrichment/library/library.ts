@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { headwordKey } from '@vocab/core/headword';
 
+import { createNearSearch } from '../../english/near-search';
 import { isPlaceholder, wordsOf } from '../../english/words';
 import { type CardFile, headwordOfLine, type LibraryCard, parseCardLine } from './card-file';
 
@@ -22,6 +23,7 @@ export class Library {
   /** Changes whenever a card does. */
   readonly version: string;
   readonly keys: string[];
+  readonly keysNear: (key: string, edits: number) => string[];
   private readonly byKey = new Map<string, string[]>();
   private readonly bySkeleton = new Map<string, string[]>();
   private readonly exampleByWord = new Map<string, string>();
@@ -42,6 +44,7 @@ export class Library {
     }
     this.version = hash.digest('hex').slice(0, 12);
     this.keys = [...this.byKey.keys()];
+    this.keysNear = createNearSearch(this.keys);
   }
 
   has(key: string): boolean {
