@@ -14,6 +14,9 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const LIGATURES_AND_FULL_WIDTH = /[\ufb00-\ufb06\uff01-\uff5e]/g;
 const APOSTROPHES = /[\u2018\u2019\u02bc\u00b4]/g;
 const HYPHENS = /[\u2010\u2011]/g;
+// Normalising sorts a run of accents in quadratic time, and no word has a long one.
+const PILED_ACCENTS = /(\p{M}{8})\p{M}+/gu;
+const PLAIN_WORD = /^[A-Za-z]+$/;
 // Basic and accented Latin letters. The IPA blocks are left out, so that phonetics never pass as a word.
 const LETTERS = 'A-Za-zÀ-ÖØ-öø-ſ';
 const ALLOWED = new RegExp(`^[${LETTERS} '-]+$`);
@@ -21,8 +24,12 @@ const STARTS_WITH_LETTER = new RegExp(`^[${LETTERS}]`);
 
 /** The form that is stored and shown: plain punctuation and single spaces, with case and accents kept. */
 export function normaliseHeadword(text: string): string {
+  if (PLAIN_WORD.test(text)) {
+    return text;
+  }
   return text
     .replace(INVISIBLE, '')
+    .replace(PILED_ACCENTS, '$1')
     .replace(LIGATURES_AND_FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace(APOSTROPHES, "'")
     .replace(HYPHENS, '-')

@@ -1,11 +1,28 @@
 import type { Attempt, Review } from '@vocab/core/records';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
+import { builtOnce } from './built-once';
 import type { Db } from './database';
 import { attempts, reviews } from './schema';
 
+const insertOneReview = builtOnce((db) =>
+  db
+    .insert(reviews)
+    .values({
+      id: sql.placeholder('id'),
+      wordId: sql.placeholder('wordId'),
+      at: sql.placeholder('at'),
+      day: sql.placeholder('day'),
+      correct: sql.placeholder('correct'),
+      stepBefore: sql.placeholder('stepBefore'),
+      introduced: sql.placeholder('introduced'),
+      updatedAt: sql.placeholder('updatedAt'),
+    })
+    .prepare(),
+);
+
 export async function insertReview(db: Db, review: Review): Promise<void> {
-  await db.insert(reviews).values(review);
+  await insertOneReview(db).run(review);
 }
 
 export async function removeReview(db: Db, id: string): Promise<void> {

@@ -2,9 +2,10 @@ import type { Word } from '@vocab/core/records';
 import type { Day } from '@vocab/core/study-day';
 import { and, eq, lte, sql } from 'drizzle-orm';
 
+import { builtOnce } from './built-once';
 import type { Db } from './database';
 import { words } from './schema';
-import { builtOnce, selectWords } from './words';
+import { selectWords } from './words';
 
 const selectDue = builtOnce((db) =>
   selectWords(db)

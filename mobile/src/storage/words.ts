@@ -3,6 +3,7 @@ import type { Word } from '@vocab/core/records';
 import { NEW_PROGRESS, type Progress, type Stage } from '@vocab/core/schedule';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
+import { builtOnce } from './built-once';
 import { among, insertRows } from './bulk';
 import type { Db } from './database';
 import { lists, words } from './schema';
@@ -11,16 +12,6 @@ const { key: _key, ...wordColumns } = getTableColumns(words);
 
 export function selectWords(db: Db) {
   return db.select(wordColumns).from(words);
-}
-
-/** Builds a query once, where writing out its SQL would take longer than running it. */
-export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const built = new WeakMap<Db, Query>();
-  return (db) => {
-    const query = built.get(db) ?? build(db);
-    built.set(db, query);
-    return query;
-  };
 }
 
 const byId = eq(words.id, sql.placeholder('id'));
