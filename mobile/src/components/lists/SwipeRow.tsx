@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { TextButton } from '@/components/ui/Button';
+
+import { Swipeable, type SwipeableMethods } from './swipeable';
 
 interface Props {
   actions: { label: string; tone?: 'danger'; onPress(): void }[];
