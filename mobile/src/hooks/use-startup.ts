@@ -7,14 +7,35 @@ import { onCommit, openLearnerData, type StartupFault } from '@/services/startup
 import { useSettings } from '@/state/settings';
 
 import { queryClient } from './use-stored';
+import { preloadToday } from './use-today';
 
 // Long enough for the first screen to be drawn.
 const BACKGROUND_DELAY_MS = 300;
 
+let openingAhead: Promise<StartupFault | null> | null = null;
+
+/** Today is read before the first screen, which is then drawn once, with its figures. */
+async function openData(): Promise<StartupFault | null> {
+  const fault = await openLearnerData();
+  if (!fault) {
+    await preloadToday();
+  }
+  return fault;
+}
+
+/** Starts what `useStartup` will ask for. */
+export function openAhead(): void {
+  openingAhead = openData();
+}
+
 export function useStartup() {
   const [status, setStatus] = useState<StartupFault | 'opening' | 'ready'>('opening');
   const theme = useSettings((settings) => settings.theme);
-  const open = useCallback(() => openLearnerData().then((fault) => setStatus(fault ?? 'ready')), []);
+  const open = useCallback(() => {
+    const opening = openingAhead ?? openData();
+    openingAhead = null;
+    return opening.then((fault) => setStatus(fault ?? 'ready'));
+  }, []);
 
   useEffect(() => applyTheme(theme), [theme]);
   useEffect(watchClock, []);

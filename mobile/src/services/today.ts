@@ -16,10 +16,12 @@ export async function activityOn(db: Db, day: Day) {
 
 export function loadToday(day: Day) {
   return read(async (db) => {
-    const totals = await wordTotals(db);
-    const schedule = await dueByDay(db);
-    const { accuracy, introduced, allowance } = await activityOn(db, day);
-    const run = await latestStudyRun(db);
+    const [totals, schedule, { accuracy, introduced, allowance }, run] = await Promise.all([
+      wordTotals(db),
+      dueByDay(db),
+      activityOn(db, day),
+      latestStudyRun(db),
+    ]);
     const unseen = totals.words - totals.learning - totals.mastered;
     return {
       ...totals,
