@@ -5,6 +5,8 @@ import {
   type SQLiteStatement,
 } from 'expo-sqlite';
 
+import { LOCKING_PRAGMAS } from './locking';
+
 export interface Connection {
   handle: SQLiteDatabase;
   /** Runs one statement and returns its rows as arrays. */
@@ -19,7 +21,8 @@ const PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000;`;
+  PRAGMA cache_size = -16000;
+  ${LOCKING_PRAGMAS}`;
 
 export async function connect(fileName: string): Promise<Connection> {
   const handle = await openDatabaseAsync(fileName);
