@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { findInLists, loadListKeys } from '@/services/words';
 
-import { useStored } from './use-stored';
+import { ONCE, useStored } from './use-stored';
 
 /** The preview's rows, as the learner's edits and choice of list leave them. */
 export function useImportPreview(text: string, firstReading: ParsedList, listId: string) {
@@ -16,7 +16,7 @@ export function useImportPreview(text: string, firstReading: ParsedList, listId:
   const rows = previewRows(parsed.entries, edits, new Set(keysInList));
 
   const offered = rows.filter((row) => row.kind === 'word').map((row) => row.text);
-  const { data: held = [] } = useStored(['held', offered], () => findInLists(offered));
+  const { data: held = [] } = useStored(['held', offered], () => findInLists(offered), ONCE);
   const otherLists = new Map(held.map((row) => [row.key, row.listName]));
 
   return {

@@ -1,5 +1,5 @@
 import type { Word } from '@vocab/core/records';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
@@ -11,7 +11,8 @@ import { useStored } from '@/hooks/use-stored';
 import { useDeleteWord } from '@/hooks/use-word';
 import { loadListWords, type WordFilter } from '@/services/words';
 
-const PAGE = 20;
+/** About a screenful, so that a search draws no more than can be seen. */
+const PAGE = 10;
 
 interface Props {
   listId: string;
@@ -20,7 +21,7 @@ interface Props {
   header: ReactElement;
 }
 
-function DeletableWord({ word }: { word: Word }) {
+const DeletableWord = memo(function DeletableWord({ word }: { word: Word }) {
   const remove = useDeleteWord();
   return (
     <View className="px-4 pb-2.5">
@@ -30,8 +31,10 @@ function DeletableWord({ word }: { word: Word }) {
       />
     </View>
   );
-}
+});
 
+// Rows hold no state, and giving a row another word is far quicker than building a new one.
+const keyByPlace = (_: Word, index: number) => String(index);
 const renderWord = ({ item }: { item: Word }) => <DeletableWord word={item} />;
 
 /** Reads only as far down as the learner has scrolled. */
@@ -45,6 +48,7 @@ export function ListWords({ listId, filter, search, header }: Props) {
   return (
     <LongList
       data={words.data}
+      keyExtractor={keyByPlace}
       renderItem={renderWord}
       ListHeaderComponent={header}
       onEndReachedThreshold={1}
