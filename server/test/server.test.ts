@@ -6,6 +6,7 @@ import { brotliCompressSync } from 'node:zlib';
 
 import { enrichedWordSchema, healthSchema } from '@vocab/core/api/ai';
 import { Hono } from 'hono';
+import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 
 import { acceptFirst } from '../src/http/accept-first';
@@ -48,6 +49,23 @@ test.each([
 ])('a bad request to %s gets a JSON error (%#)', async (path, request, status) => {
   const response = await fetch(server.url + path, request);
   expect([response.status, await response.json()]).toEqual([status, { error: expect.any(String) }]);
+});
+
+test.each([
+  ['small', (text) => text],
+  ['large', (text) => text.padEnd(10_000)],
+  ['streamed', (text) => new Blob([text]).stream()],
+])('a %s body is read as UTF-8', async (_, bodyOf) => {
+  const body = bodyOf(JSON.stringify({ headwords: ['café'] }));
+  const response = await fetch(`${server.url}/ai/enrich`, { method: 'POST', body, duplex: 'half' });
+  expect((await response.json()).words[0].headword).toBe('café');
+});
+
+test('a tiny blank photo has no words', async () => {
+  const blank = sharp({ create: { width: 50, height: 50, channels: 3, background: 'white' } });
+  const image = (await blank.png().toBuffer()).toString('base64');
+  const response = await fetch(`${server.url}/ai/extract`, post({ image }));
+  expect(await response.json()).toEqual({ words: [], lines: [] });
 });
 
 test('names a bad setting, a busy port and a folder in use', async () => {

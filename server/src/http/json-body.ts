@@ -1,7 +1,11 @@
+import type { HttpBindings } from '@hono/node-server';
 import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import type * as z from 'zod';
+
+const SMALL_BODY_BYTES = 4096;
+const utf8 = new TextDecoder();
 
 export function limitBody(maxBytes: number): MiddlewareHandler {
   const limit = bodyLimit({
@@ -12,12 +16,21 @@ export function limitBody(maxBytes: number): MiddlewareHandler {
   return (c, next) => (Number(c.req.header('Content-Length')) <= maxBytes ? next() : limit(c, next));
 }
 
+/** Building a web Request only to read it is a third of the cost of a small call, so those read Node's own. */
+async function parseBody(c: Context): Promise<unknown> {
+  const incoming = (c.env as HttpBindings | undefined)?.incoming;
+  if (incoming && Number(incoming.headers['content-length']) <= SMALL_BODY_BYTES) {
+    return JSON.parse(utf8.decode(Buffer.concat(await incoming.toArray())));
+  }
+  return c.req.json();
+}
+
 /** The request's body, or a 400 that says what is wrong with it. */
 export async function readJson<Schema extends z.ZodType>(
   c: Context,
   schema: Schema,
 ): Promise<z.output<Schema>> {
-  const body: unknown = await c.req.json().catch(() => {
+  const body: unknown = await parseBody(c).catch(() => {
     throw new HTTPException(400, { message: 'The request body is not valid JSON.' });
   });
   return checked(body, schema);
