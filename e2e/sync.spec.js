@@ -74,7 +74,7 @@ test('signing in as someone else asks before uploading', async ({ browser }) => 
   const pushes = [];
   page.on('request', (request) => request.url().endsWith('/sync/push') && pushes.push(request));
   await signIn(page, server, 'second@example.com');
-  await expect(page.getByText('belong to another account')).toBeVisible();
+  await expect(page.getByText('Nothing is uploaded until you choose')).toBeVisible();
   await page.goto('/');
   await tap(page, 'Open account');
   expect(pushes).toEqual([]);

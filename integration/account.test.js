@@ -129,6 +129,76 @@ onEachDatabase((backend) => {
     expect((await inCloud(email)).sort()).toEqual(['apple', 'banana']);
   });
 
+  test('a wipe that arrives late does not silently take work that was synced meanwhile', async () => {
+    const [email, a, b] = await withApple(2);
+    await a.deleteAllData();
+    await b.importWords('banana');
+    await sync(b);
+    a.handset.clockOffset = 60_000;
+    await sync(a, b, b);
+    expect([await inCloud(email), await b.headwords()]).toEqual([[], ['apple', 'banana']]);
+    expect(b.settings().syncLink).toBe('unsettled');
+  });
+
+  test('a device whose Pro has lapsed follows a wipe too, down to its draft', async () => {
+    const [, a, b] = await withApple(2);
+    await b.saveSettings({ importDraft: { name: '', text: 'private', source: 'text' } });
+    b.handset.clockOffset = FAR_FUTURE - Date.now();
+    await a.deleteAllData();
+    await sync(a);
+    expect(await b.exchange()).toBe('paused');
+    expect([await b.headwords(), b.settings().importDraft.text]).toEqual([[], '']);
+  });
+
+  test('a stranger’s backup, restored while the owner is signed out, never touches their account', async () => {
+    const [email, device] = await withApple(1);
+    const stranger = await newDevice(backend);
+    await stranger.importWords('secret');
+    await stranger.saveBackup();
+    await device.signOut();
+    device.handset.file = stranger.handset.file;
+    await device.restore('replace');
+    await device.signInAs(email);
+    expect(await device.exchange()).toBe('idle');
+    await device.settleOwnWords('discard');
+    await sync(device);
+    expect([await inCloud(email), await device.headwords()]).toEqual([['apple'], ['apple']]);
+  });
+
+  test('what a guest adds after signing in does not reach the owner unasked', async () => {
+    const [email, device] = await withApple(1);
+    await device.signOut();
+    await device.signInAs(newEmail());
+    await device.importWords('secret');
+    await device.signOut();
+    await device.signInAs(email);
+    await sync(device);
+    expect(await inCloud(email)).toEqual(['apple']);
+  });
+
+  test('a backup restored on a new phone before sign-in outranks the deletion that it repairs', async () => {
+    const [email, device] = await withApple(1);
+    await device.saveBackup();
+    await device.deleteList((await device.loadLists())[0].id);
+    await sync(device);
+    await device.reset();
+    await device.restore('replace');
+    await device.signInAs(email);
+    await device.settleOwnWords('upload');
+    await sync(device);
+    expect([await inCloud(email), await device.headwords()]).toEqual([['apple'], ['apple']]);
+  });
+
+  test('after the documented step for a restored server, devices offer their words again', async () => {
+    const [email, device] = await withApple(1);
+    await backend.db.execute(sql`DELETE FROM records`);
+    await backend.db.execute(sql`UPDATE accounts SET generation = generation + 1000, follow_wipe = false`);
+    await sync(device);
+    await device.settleOwnWords('upload');
+    await sync(device);
+    expect(await inCloud(email)).toEqual(['apple']);
+  });
+
   test('a pull that is on its way during delete-all stores nothing', async () => {
     const [, a, b] = await withApple(2);
     await b.importWords('banana');

@@ -154,6 +154,14 @@ onEachDatabase((backend) => {
     expect(await b.loadLists()).toEqual(await a.loadLists());
   });
 
+  test('a note of the greatest length that ends in half an emoji syncs', async () => {
+    const { a, b } = await inStep();
+    const entries = [{ text: 'cherry', note: `${'\\ud83d'.padEnd(499, 'x')}\ud83d` }];
+    await a.confirmImport({ listId: crypto.randomUUID(), name: 'Notes', source: 'text', entries });
+    await sync(a, b);
+    expect((await b.records()).words.map((word) => word.note)).toContain(entries[0].note.toWellFormed());
+  });
+
   test('a backup brings back a deleted list on every device', async () => {
     const { a, b, word } = await inStep();
     await a.saveBackup();

@@ -27,5 +27,15 @@ export const planSchema = z.object({ proExpiresAt: timeSchema.nullable() });
 /** Names one life of an account's cloud copy. It rises each time that the copy is wiped. */
 export const generationSchema = z.int().nonnegative();
 
+export const copyStateSchema = z.object({
+  generation: generationSchema,
+  /** Whether a device of an earlier generation may empty itself without asking. */
+  followWipe: z.boolean(),
+});
+export type CopyState = z.infer<typeof copyStateSchema>;
+
+export const standingSchema = planSchema.extend(copyStateSchema.shape);
+export type Standing = z.infer<typeof standingSchema>;
+
 export const sessionSchema = planSchema.extend({ token: z.string().min(1), generation: generationSchema });
 export type Session = z.infer<typeof sessionSchema>;

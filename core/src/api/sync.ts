@@ -8,7 +8,7 @@ import {
   timeSchema,
   wordSchema,
 } from '../records';
-import { generationSchema } from './account';
+import { copyStateSchema, generationSchema } from './account';
 
 export const SYNC_PAGE = 1000;
 
@@ -51,10 +51,14 @@ export type Push = z.infer<typeof pushSchema>;
 export const pullQuerySchema = z.object({ since: z.iso.datetime().optional() });
 
 export const pullSchema = changesSchema.safeExtend({
-  generation: generationSchema,
+  ...copyStateSchema.shape,
   since: z.iso.datetime(),
   more: z.boolean(),
 });
 export type Pull = z.infer<typeof pullSchema>;
 
-export const wipeQuerySchema = z.object({ wipe: z.uuid().optional() });
+export const wipeQuerySchema = z.object({
+  wipe: z.uuid().optional(),
+  /** How long ago the learner asked. An age means the same on every clock. */
+  ageMs: z.coerce.number().nonnegative().default(0),
+});

@@ -1,4 +1,4 @@
-import { planSchema, sessionSchema, type Session } from '@vocab/core/api/account';
+import { sessionSchema, standingSchema, type Session, type Standing } from '@vocab/core/api/account';
 import { pullSchema, type Pull, type Push } from '@vocab/core/api/sync';
 
 import { createClient } from './http';
@@ -25,8 +25,8 @@ export function cloudFor(token: string | null) {
   const timeout = PAGE_TIMEOUT_MS;
   return {
     /** Reports this device's expiry, and returns the latest that any of the account's devices has reported. */
-    async sharePlan(proExpiresAt: number | null): Promise<number | null> {
-      return planSchema.parse((await client.put('/sync/plan', { proExpiresAt })).data).proExpiresAt;
+    async sharePlan(proExpiresAt: number | null): Promise<Standing> {
+      return standingSchema.parse((await client.put('/sync/plan', { proExpiresAt })).data);
     },
     async push(page: Push): Promise<void> {
       await client.post('/sync/push', page, { timeout });
@@ -34,8 +34,8 @@ export function cloudFor(token: string | null) {
     async pull(since: string | null): Promise<Pull> {
       return pullSchema.parse((await client.get('/sync/pull', { params: { since }, timeout })).data);
     },
-    async wipe(wipe: string): Promise<void> {
-      await client.delete('/sync/all', { params: { wipe }, timeout });
+    async wipe(wipe: string, ageMs: number): Promise<void> {
+      await client.delete('/sync/all', { params: { wipe, ageMs }, timeout });
     },
     async revokeToken(): Promise<void> {
       await client.delete('/auth/session');

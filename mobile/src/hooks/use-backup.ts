@@ -1,5 +1,6 @@
 import { chooseBackup, describeBackup, restoreBackup, saveBackup } from '@/services/backup';
 import { useSettings } from '@/state/settings';
+import { isInStep } from '@/state/sync';
 
 import { showDone } from './notices';
 import { useAction } from './use-action';
@@ -18,7 +19,7 @@ export function useRestore() {
     }
     const choice = await ask({
       title: 'Restore this backup?',
-      message: describeBackup(backup) + (useSettings.getState().syncLink ? SYNC_WARNING : ''),
+      message: describeBackup(backup) + (isInStep(useSettings.getState()) ? SYNC_WARNING : ''),
       options: ['Merge with my words', 'Replace my words'],
       destructive: 'Replace my words',
     });

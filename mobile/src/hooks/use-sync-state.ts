@@ -1,11 +1,9 @@
 import { useSettings } from '@/state/settings';
-import { sameCopy, useSyncStatus, type Account, type SyncStatus } from '@/state/sync';
+import { isLinkedTo, useSyncStatus, type Account, type SyncStatus } from '@/state/sync';
 
 export type SyncState =
   | { phase: 'signed-out' }
-  | ({ account: Account } & (
-      SyncStatus | { phase: 'expired' | 'wiping' | 'other-account' | 'copy-deleted' }
-    ));
+  | ({ account: Account } & (SyncStatus | { phase: 'expired' | 'wiping' | 'unsettled' }));
 
 /** Where the learner stands with their account, as one value. */
 export function useSyncState(): SyncState {
@@ -18,8 +16,5 @@ export function useSyncState(): SyncState {
   if (account.state !== 'active') {
     return { account, phase: account.state === 'expired' ? 'expired' : 'wiping' };
   }
-  if (!sameCopy(link, account)) {
-    return { account, phase: link?.email === account.email ? 'copy-deleted' : 'other-account' };
-  }
-  return { account, ...status };
+  return isLinkedTo(link, account) ? { account, ...status } : { account, phase: 'unsettled' };
 }

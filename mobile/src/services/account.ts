@@ -9,13 +9,13 @@ import { now } from '@/device/clock';
 import { forgetToken, loadToken, saveToken } from '@/device/token';
 import { useSettings } from '@/state/settings';
 import { signal } from '@/state/signals';
-import { sameCopy, useSyncStatus, type Account } from '@/state/sync';
-import { hasRecords } from '@/storage/all-records';
+import { useSyncStatus, type Account } from '@/state/sync';
 import { write } from '@/storage/database';
 import { storeSettings } from '@/storage/settings';
 
 import { extendPro } from './pro';
-import { linkTo } from './sync/link';
+import { saveSettings } from './settings';
+import { linkIfCertain } from './sync/link';
 
 // There is one place for the token, so the old one must be gone before a new one is saved.
 const withToken = oneAtATime();
@@ -49,15 +49,17 @@ export async function signIn(email: string, typedCode: string): Promise<void> {
   await finishLeaving();
   await withToken(async () => {
     const { token, generation, proExpiresAt } = await askForSession(email, code);
+    const previous = useSettings.getState().account;
+    const wipe = previous?.email === email ? previous.wipe : null;
+    // Cleared first, so that a failure midway can't leave one account holding another's token.
+    await saveSettings({ account: null });
     await saveToken(token);
     await extendPro(proExpiresAt);
     await write(async (tx) => {
-      const { account: previous, syncLink } = useSettings.getState();
-      const wipe = previous?.email === email ? previous.wipe : null;
       const account: Account = { email, generation, wipe, state: wipe ? 'leaving' : 'active' };
       await storeSettings(tx, { account }, now().at);
-      if (!wipe && !sameCopy(syncLink, account) && !(syncLink && (await hasRecords(tx.db)))) {
-        await linkTo(tx, account, 'upload');
+      if (!wipe) {
+        await linkIfCertain(tx, account);
       }
     });
   });
@@ -79,12 +81,14 @@ export async function signOut(): Promise<void> {
 /** The wipe comes first, while the token still works. */
 async function takeLeavingStep(account: Account): Promise<void> {
   const cloud = cloudFor(await loadToken());
-  const refused = await (account.wipe ? cloud.wipe(account.wipe) : cloud.revokeToken()).then(
+  const { wipe } = account;
+  const request = wipe ? cloud.wipe(wipe.id, Math.max(0, now().at - wipe.askedAt)) : cloud.revokeToken();
+  const refused = await request.then(
     () => false,
     (error: unknown) => isRefusal(error, 401) || Promise.reject(error),
   );
   const afterWipe = refused ? ({ state: 'expired' } as const) : { wipe: null };
-  await updateAccount(account, account.wipe ? afterWipe : null);
+  await updateAccount(account, wipe ? afterWipe : null);
 }
 
 /** Tells the server of a wipe or a sign-out that it has yet to hear of. */

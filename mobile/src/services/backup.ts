@@ -9,12 +9,14 @@ import { offerFile, pickFile } from '@/device/files';
 import { newId } from '@/device/ids';
 import { useSettings } from '@/state/settings';
 import { signal } from '@/state/signals';
+import { isInStep } from '@/state/sync';
 import { mergeRecords, readRecords, removeRecords, restampRecords } from '@/storage/all-records';
 import { read, write } from '@/storage/database';
 import { setRestore } from '@/storage/outbox';
 import { storeSettings } from '@/storage/settings';
 
 import { saveSettings } from './settings';
+import { unsettle } from './sync/link';
 
 const MAX_BACKUP_MB = 400;
 
@@ -46,6 +48,10 @@ export async function chooseBackup(): Promise<Backup | null> {
 /** Merging keeps this device's settings. */
 export function restoreBackup(backup: Backup, mode: 'merge' | 'replace'): Promise<void> {
   return write(async (tx) => {
+    const inStep = isInStep(useSettings.getState());
+    if (!inStep) {
+      await unsettle(tx);
+    }
     if (mode === 'replace') {
       await removeRecords(tx.db);
     }
@@ -53,7 +59,7 @@ export function restoreBackup(backup: Backup, mode: 'merge' | 'replace'): Promis
     await mergeRecords(tx, backup);
     await setRestore(tx.db, null);
     // Or else the cloud's later versions would come straight back.
-    if (mode === 'replace' && useSettings.getState().syncLink) {
+    if (mode === 'replace' && inStep) {
       await restampRecords(tx.db, tx.stamp(now().at));
     }
     await storeSettings(

@@ -28,7 +28,8 @@ export async function deleteAllData(): Promise<void> {
     await resetSettings(tx, KEPT);
     const { account } = useSettings.getState();
     if (isSignedIn(account)) {
-      await storeSettings(tx, { account: { ...account, state: 'leaving', wipe: newId() } }, now().at);
+      const wipe = { id: newId(), askedAt: now().at };
+      await storeSettings(tx, { account: { ...account, state: 'leaving', wipe } }, wipe.askedAt);
     }
   });
   await eraseTraces();

@@ -3,7 +3,7 @@ import type { PlanState } from '@vocab/core/plan';
 import type { Preferences } from '@vocab/core/records';
 import { create } from 'zustand';
 
-import type { Account, CloudCopy } from './sync';
+import type { Account, SyncLink } from './sync';
 
 export interface ImportDraft {
   name: string;
@@ -28,8 +28,8 @@ interface DeviceSettings extends PlanState {
   /** The learner has agreed that recordings may go to the platform's speech service. */
   speechServiceAllowed: boolean;
   account: Account | null;
-  /** The cloud copy that this device's words belong to. It outlasts signing out. */
-  syncLink: CloudCopy | null;
+  /** It outlasts signing out. */
+  syncLink: SyncLink;
   /** The server's time of the last change pulled. */
   syncSince: string | null;
 }

@@ -75,9 +75,8 @@ export async function removeRecords(db: Db): Promise<void> {
 }
 
 export async function hasRecords(db: Db): Promise<boolean> {
-  const [row] = await db.values<[number]>(
-    sql`SELECT EXISTS (SELECT 1 FROM ${lists}) OR EXISTS (SELECT 1 FROM ${reviews})`,
-  );
+  const anyRow = [lists, reviews, attempts].map((table) => sql`EXISTS (SELECT 1 FROM ${table})`);
+  const [row] = await db.values<[number]>(sql`SELECT ${sql.join(anyRow, sql` OR `)}`);
   return row?.[0] === 1;
 }
 

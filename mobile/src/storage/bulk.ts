@@ -11,6 +11,13 @@ export function chunked<Item>(items: Item[], size: number): Item[][] {
   );
 }
 
+/** SQLite would store half of a surrogate pair as three broken bytes, which read back as three characters. */
+function toJson(value: unknown): string {
+  return JSON.stringify(value).replace(/\\\\|\\ud[89a-f]../g, (escape) =>
+    escape.length > 2 ? '\ufffd' : escape,
+  );
+}
+
 /** `column IN (values)` with one bound value, however long the list. */
 export function among(column: Column, values: string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
@@ -35,10 +42,10 @@ export async function insertRows<Table extends SQLiteTable>(
     // The choice is bound, so that each table has one SQL text to prepare.
     const cells = fields.map((field) => {
       const place = varying.indexOf(field);
-      return place < 0 ? [null, JSON.stringify([first[field]])] : [`$[${place}]`, null];
+      return place < 0 ? [null, toJson([first[field]])] : [`$[${place}]`, null];
     });
     const picks = cells.map(([path, shared]) => sql`coalesce(${shared} ->> 0, value ->> ${path})`);
-    const json = JSON.stringify(chunk.map((row) => varying.map((field) => row[field])));
+    const json = toJson(chunk.map((row) => varying.map((field) => row[field])));
     await db.run(
       sql`INSERT INTO ${table} (${names}) SELECT ${sql.join(picks, sql`, `)} FROM json_each(${json}) WHERE true ${onConflict}`,
     );

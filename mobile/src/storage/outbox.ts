@@ -45,9 +45,9 @@ export async function stopTracking(db: Db): Promise<void> {
   await db.delete(outbox);
 }
 
-export async function enqueueRecords(db: Db): Promise<void> {
+export async function enqueueRecords(db: Db, restore: string | null): Promise<void> {
   for (const [kind, table] of Object.entries(TABLES)) {
-    await db.run(sql`INSERT INTO outbox SELECT ${kind}, id, 0, 0, NULL FROM ${table}`);
+    await db.run(sql`INSERT INTO outbox SELECT ${kind}, id, 0, 0, ${restore} FROM ${table}`);
   }
 }
 

@@ -13,6 +13,7 @@ const quiet = () => ({
   data: {
     token: 't',
     generation: 1,
+    followWipe: false,
     proExpiresAt: Date.parse('2100-01-01'),
     since: '2025-06-02T00:00:00Z',
     more: false,

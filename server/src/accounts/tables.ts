@@ -1,4 +1,4 @@
-import { bigint, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 const whole = (name: string) => bigint(name, { mode: 'number' });
 
@@ -19,6 +19,8 @@ export const accounts = pgTable('accounts', {
   proExpiresAt: whole('pro_expires_at'),
   generation: whole('generation').notNull(),
   lastWipe: uuid('last_wipe'),
+  followWipe: boolean('follow_wipe').notNull().default(false),
+  lastPushAt: whole('last_push_at').notNull().default(0),
   /** The `receivedAt` of the account's newest record. */
   clock: whole('clock').notNull().default(0),
   storedSize: whole('stored_size').notNull().default(0),

@@ -17,6 +17,8 @@ export const MIGRATIONS: string[][] = [
       pro_expires_at bigint,
       generation bigint NOT NULL,
       last_wipe uuid,
+      follow_wipe boolean NOT NULL DEFAULT false,
+      last_push_at bigint NOT NULL DEFAULT 0,
       clock bigint NOT NULL DEFAULT 0,
       stored_size bigint NOT NULL DEFAULT 0
     )`,

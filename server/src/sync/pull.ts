@@ -41,6 +41,7 @@ export async function readPull(db: Database, { account, sessionId }: Caller, sin
     settings: parsed('settings'),
     deleted,
     generation: account.generation,
+    followWipe: account.followWipe,
     since: new Date(lastOfFullPage?.receivedAt ?? account.clock).toISOString(),
     more: lastOfFullPage !== undefined,
   };

@@ -71,7 +71,7 @@ export function storePush(
         received_at = excluded.received_at, known_to = excluded.known_to`);
     await tx
       .update(accounts)
-      .set({ clock: from + merged.length, storedSize: locked.storedSize + growth })
+      .set({ clock: from + merged.length, lastPushAt: at, storedSize: locked.storedSize + growth })
       .where(isAccount);
   });
 }

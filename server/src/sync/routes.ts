@@ -26,12 +26,16 @@ export function createSyncRoutes(db: Database) {
     .use(requireSession(db))
     .put('/plan', limitBody(1024), async (c) => {
       const { proExpiresAt } = await readJson(c, planSchema);
-      const [plan] = await db
+      const [standing] = await db
         .update(accounts)
         .set({ proExpiresAt: sql`greatest(${accounts.proExpiresAt}, ${proExpiresAt})` })
         .where(eq(accounts.id, c.var.caller.account.id))
-        .returning({ proExpiresAt: accounts.proExpiresAt });
-      return c.json(plan);
+        .returning({
+          proExpiresAt: accounts.proExpiresAt,
+          generation: accounts.generation,
+          followWipe: accounts.followWipe,
+        });
+      return c.json(standing);
     })
     .post('/push', requirePro, limitBody(MAX_PUSH_BYTES), async (c) => {
       await storePush(db, c.var.caller, await readJson(c, pushSchema), Date.now());
@@ -42,8 +46,8 @@ export function createSyncRoutes(db: Database) {
       return c.json(await readPull(db, c.var.caller, since ? Date.parse(since) : 0));
     })
     .delete('/all', async (c) => {
-      const { wipe = randomUUID() } = readQuery(c, wipeQuerySchema);
-      await wipeCloudCopy(db, c.var.caller.account.id, wipe, Date.now());
+      const { wipe = randomUUID(), ageMs } = readQuery(c, wipeQuerySchema);
+      await wipeCloudCopy(db, c.var.caller.account.id, wipe, Math.round(Math.max(0, Date.now() - ageMs)));
       return c.body(null, 204);
     });
 }

@@ -27,7 +27,7 @@ export function AccountScreen() {
     return (
       <SignInScreen>
         <Notice text={syncText(state)}>
-          <TextButton label="Sign out" onPress={leave.run} />
+          <TextButton label={state.account.wipe ? 'Sign out and keep it' : 'Sign out'} onPress={leave.run} />
         </Notice>
       </SignInScreen>
     );
@@ -38,7 +38,7 @@ export function AccountScreen() {
         <Row icon="person" label="Account" detail={state.account.email} />
         <Row icon="cloud" label="Sync" detail={syncText(state)} />
       </RowGroup>
-      {(phase === 'other-account' || phase === 'copy-deleted') && <OwnWordsQuestion cause={phase} />}
+      {phase === 'unsettled' && <OwnWordsQuestion />}
       {phase === 'paused' && <Button label="Get Pro" onPress={() => router.push('/paywall')} />}
       {CAN_SYNC.includes(phase) && <Button label="Sync now" busy={phase === 'syncing'} onPress={syncNow} />}
       {phase !== 'wiping' && (

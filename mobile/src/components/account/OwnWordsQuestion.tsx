@@ -4,13 +4,7 @@ import { useAction } from '@/hooks/use-action';
 import { useSheet } from '@/hooks/use-sheet';
 import { settleOwnWords } from '@/services/sync/link';
 
-const CAUSES = {
-  'other-account': 'The words on this device belong to another account. Nothing has been uploaded.',
-  'copy-deleted':
-    'Your cloud copy has been deleted, but this device still has words. Nothing has been uploaded.',
-};
-
-export function OwnWordsQuestion({ cause }: { cause: keyof typeof CAUSES }) {
+export function OwnWordsQuestion() {
   const ask = useSheet();
   const upload = useAction(() => settleOwnWords('upload'));
   const discard = useAction(async () => {
@@ -25,7 +19,7 @@ export function OwnWordsQuestion({ cause }: { cause: keyof typeof CAUSES }) {
     }
   });
   return (
-    <Notice text={CAUSES[cause]}>
+    <Notice text="The words on this device came from a backup, another account or a cloud copy that has been deleted. Nothing is uploaded until you choose.">
       <Button label="Add them to this account" busy={upload.busy} onPress={upload.run} />
       <Button kind="danger" label="Delete them from this device" busy={discard.busy} onPress={discard.run} />
     </Notice>

@@ -4,7 +4,7 @@ import { TextButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSyncState } from '@/hooks/use-sync-state';
 
-const NEEDS_LEARNER = ['expired', 'other-account', 'copy-deleted'];
+const NEEDS_LEARNER = ['expired', 'unsettled'];
 
 /** Sync that waits for the learner would otherwise stay stopped without their knowing. */
 export function SyncNotice() {

@@ -17,8 +17,7 @@ export function syncText(state: SyncState): string {
       return state.account.wipe ? 'Sign in again to delete your cloud copy' : 'Paused: sign in again';
     case 'wiping':
       return 'Your cloud copy will be deleted once the server is reached';
-    case 'other-account':
-    case 'copy-deleted':
+    case 'unsettled':
       return 'Paused: choose what happens to the words on this device';
   }
 }

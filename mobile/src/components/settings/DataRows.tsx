@@ -29,7 +29,7 @@ export function DataRows() {
   const restore = useRestore();
 
   const signedInAs = useSettings(({ account }) => (isSignedIn(account) ? account.email : null));
-  const hasSynced = useSettings((settings) => settings.syncLink !== null);
+  const hasSynced = useSettings((settings) => settings.syncSince !== null);
 
   const deleteAll = useAction(async () => {
     const confirmed = await ask({

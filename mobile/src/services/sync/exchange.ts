@@ -1,4 +1,5 @@
 // One exchange with the cloud: push every page, then pull every page.
+import type { CopyState } from '@vocab/core/api/account';
 import type { Pull } from '@vocab/core/api/sync';
 import { isPro } from '@vocab/core/plan';
 
@@ -8,24 +9,24 @@ import { now } from '@/device/clock';
 import { loadToken } from '@/device/token';
 import { useSettings } from '@/state/settings';
 import { signal } from '@/state/signals';
-import { sameCopy, type Account } from '@/state/sync';
+import { isInStep, type Account } from '@/state/sync';
 import { read, write, type Tx } from '@/storage/database';
-import { acknowledge, hasUnsent, hasUnsentDeletionOrRestore, outboxPage } from '@/storage/outbox';
+import { acknowledge, hasUnsentDeletionOrRestore, outboxPage } from '@/storage/outbox';
 import { storeSettings } from '@/storage/settings';
 import { readChanges, storeChanges } from '@/storage/sync-pages';
 
 import { finishLeaving, updateAccount } from '../account';
 import { eraseTraces } from '../erase-traces';
 import { extendPro } from '../pro';
-import { linkTo } from './link';
+import { meetWipe } from './link';
 
 /** Idle is signed out, or waiting for the learner. Paused is without Pro. */
 export type Outcome = 'synced' | 'paused' | 'idle';
 
 /** The learner may sign out or delete everything while a request is under way. */
 function isCurrent(account: Account): boolean {
-  const { account: current, syncLink } = useSettings.getState();
-  return current === account && sameCopy(syncLink, account);
+  const settings = useSettings.getState();
+  return settings.account === account && isInStep(settings);
 }
 
 async function pushPages(cloud: Cloud, account: Account): Promise<void> {
@@ -42,13 +43,13 @@ async function pushPages(cloud: Cloud, account: Account): Promise<void> {
   }
 }
 
-/** Another device deleted everything. This one follows, unless it holds work that the cloud never had. */
-async function followWipe(tx: Tx, account: Account, generation: number): Promise<void> {
-  const renewed = { ...account, generation };
-  if (generation > account.generation && !(await hasUnsent(tx.db))) {
-    await linkTo(tx, renewed, 'discard');
+async function noticeWipe(account: Account, copy: CopyState): Promise<void> {
+  if (
+    copy.generation !== account.generation &&
+    (await write(async (tx) => isCurrent(account) && meetWipe(tx, account, copy)))
+  ) {
+    await eraseTraces();
   }
-  await storeSettings(tx, { account: renewed }, now().at);
 }
 
 /** Says whether the page was stored. */
@@ -72,12 +73,8 @@ async function exchangePages(cloud: Cloud, account: Account): Promise<void> {
     const { syncSince } = useSettings.getState();
     const page = await cloud.pull(syncSince);
     more = page.more;
-    if (page.generation !== account.generation) {
-      await write(async (tx) => isCurrent(account) && followWipe(tx, account, page.generation));
-      if (sameCopy(useSettings.getState().syncLink, { ...account, generation: page.generation })) {
-        await eraseTraces();
-      }
-    } else if (page.since !== syncSince) {
+    await noticeWipe(account, page);
+    if (page.since !== syncSince) {
       const stored = await write(async (tx) => isCurrent(account) && storePage(tx, page));
       more ||= !stored;
     }
@@ -91,9 +88,10 @@ const sharedPlans = new WeakMap<Account, number | null>();
 async function confirmPro(cloud: Cloud, account: Account): Promise<boolean> {
   const plan = useSettings.getState();
   if (sharedPlans.get(account) !== plan.proExpiresAt || !isPro(plan, now().at)) {
-    const latest = await cloud.sharePlan(plan.proExpiresAt);
-    await extendPro(latest);
-    sharedPlans.set(account, latest);
+    const standing = await cloud.sharePlan(plan.proExpiresAt);
+    await extendPro(standing.proExpiresAt);
+    sharedPlans.set(account, standing.proExpiresAt);
+    await noticeWipe(account, standing);
   }
   return isPro(useSettings.getState(), now().at);
 }
