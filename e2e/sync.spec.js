@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { launchServer } from '../scripts/launch-server.ts';
 import { newEmbedded } from '../server/test/support/databases.js';
-import { launchServer } from '../server/test/support/process.js';
 import { button, choose, importWords, onboard, signIn, tap, visibleText } from './learner.js';
 
 // These tests read sign-in codes from the console, so they have a server of their own.
@@ -11,7 +11,7 @@ let storage;
 
 test.beforeAll(async () => {
   storage = await newEmbedded();
-  server = await launchServer(['dist/server/main.js'], storage.settings);
+  server = await launchServer(storage.settings);
 });
 
 test.afterAll(async () => {

@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
 
+import { launchServer } from '../../scripts/launch-server';
 import { onEachDatabase } from './support/backend';
 import { newEmail, newList, signIn } from './support/client';
 import { newPostgres, TEST_DATABASE_URL } from './support/databases';
-import { launchServer } from './support/process';
 
 /** Four devices push through the servers at once, while a fifth pulls from each in turn. */
 async function expectNothingSkipped(servers) {
@@ -46,7 +46,7 @@ onEachDatabase((backend) => {
 test.skipIf(!TEST_DATABASE_URL)('nor is it across two processes that share a PostgreSQL', async () => {
   const { settings, drop } = await newPostgres();
   const launch = () =>
-    launchServer(['--import=tsx', 'server/src/main.ts'], { ...settings, AI_STAND_IN: 'ok' });
+    launchServer({ ...settings, AI_STAND_IN: 'ok' }, ['--import=tsx', 'server/src/main.ts']);
   const servers = await Promise.all([launch(), launch()]);
   onTestFinished(async () => {
     await Promise.all(servers.map((server) => server.stop()));
