@@ -1,6 +1,6 @@
 import type { Word } from '@vocab/core/records';
-import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type FlatList, type NativeScrollEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,34 +37,51 @@ const DeletableWord = memo(function DeletableWord({ word }: { word: Word }) {
 const keyByPlace = (_: Word, index: number) => String(index);
 const renderWord = ({ item }: { item: Word }) => <DeletableWord word={item} />;
 
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
+  contentOffset.y + 2 * layoutMeasurement.height >= contentSize.height;
+
 /** Reads only as far down as the learner has scrolled. */
 export function ListWords({ listId, filter, search, header }: Props) {
   const view = `${filter} ${search}`;
   const [scrolled, setScrolled] = useState({ view, limit: PAGE });
+  if (scrolled.view !== view) {
+    setScrolled({ view, limit: PAGE });
+  }
   const limit = scrolled.view === view ? scrolled.limit : PAGE;
   const words = useStored(['words', listId, view, limit], () => loadListWords(listId, filter, search, limit));
   const narrowed = filter !== 'all' || search !== '';
+  // While it has rows, none of the list's props depends on the search, so a keystroke draws it only once.
+  const count = words.data?.length ?? 0;
+  const readMore = () => setScrolled((now) => (now.limit === count ? { ...now, limit: count * 2 } : now));
+
+  const list = useRef<FlatList<Word>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
   return (
     <LongList
+      ref={list}
       data={words.data}
       keyExtractor={keyByPlace}
       renderItem={renderWord}
       ListHeaderComponent={header}
-      onEndReachedThreshold={1}
-      onEndReached={() => words.data?.length === limit && setScrolled({ view, limit: limit * 2 })}
+      // `onEndReached` fills a tall window, but misses an end that is reached before its rows are drawn.
+      onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && readMore()}
+      onEndReachedThreshold={0}
+      onEndReached={readMore}
       ListEmptyComponent={
-        <View className="px-4">
-          <Loaded query={words}>
-            {() =>
-              narrowed ? (
-                <EmptyState title="No words match" text="Try another search or filter." />
-              ) : (
-                <EmptyState title="No words in this list" text="Tap + to add one." />
-              )
-            }
-          </Loaded>
-        </View>
+        count > 0 ? null : (
+          <View className="px-4">
+            <Loaded query={words}>
+              {() =>
+                narrowed ? (
+                  <EmptyState title="No words match" text="Try another search or filter." />
+                ) : (
+                  <EmptyState title="No words in this list" text="Tap + to add one." />
+                )
+              }
+            </Loaded>
+          </View>
+        )
       }
     />
   );
