@@ -21,7 +21,8 @@ interface Props {
 
 export function Flashcard({ dealt, revealed, justMastered }: Props) {
   // The card may have been written or edited since the round began.
-  const word = useWord(dealt.id).data ?? dealt;
+  const stored = useWord(dealt.id).data;
+  const word = stored?.id === dealt.id ? stored : dealt;
   const status = word.card.definitions.length === 0 && cardStatusText(word);
   return (
     <Page>

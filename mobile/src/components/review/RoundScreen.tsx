@@ -41,7 +41,6 @@ function CardInPlay({ header, word, round }: { header: ReactNode; word: Word; ro
   return (
     <Screen fixed header={header} footer={footer}>
       <Flashcard
-        key={`${word.id} ${round.history.length}`}
         dealt={word}
         revealed={round.revealed}
         justMastered={last && mastersWord(last) ? last.after.headword : undefined}

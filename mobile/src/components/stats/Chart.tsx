@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState } from 'react';
+import { lazy, Suspense, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { Panel } from '@/components/ui/Panel';
@@ -15,7 +15,9 @@ const Plot = lazy(() => import('./Plot').catch(() => ({ default: Unavailable }))
 const HEIGHT = 150;
 
 export function Chart({ title, empty, ...plot }: PlotProps & { title: string; empty: string }) {
-  const [width, setWidth] = useState(0);
+  const [measuredWidth, setWidth] = useState(0);
+  // Deferred, so that the wait for Plot's code shows no fallback, which React would keep for 300 ms.
+  const width = useDeferredValue(measuredWidth);
   const measured = plot.points.filter(({ value }) => value !== null);
   const hasData = plot.shape === 'bars' ? measured.some(({ value }) => value) : measured.length > 0;
   return (
@@ -30,9 +32,7 @@ export function Chart({ title, empty, ...plot }: PlotProps & { title: string; em
           onLayout={({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)}
         >
           <View aria-hidden className="pointer-events-none">
-            <Suspense fallback={<Skeleton />}>
-              {width > 0 && <Plot {...plot} width={width} height={HEIGHT} />}
-            </Suspense>
+            <Suspense>{width > 0 ? <Plot {...plot} width={width} height={HEIGHT} /> : <Skeleton />}</Suspense>
           </View>
         </View>
       ) : (
