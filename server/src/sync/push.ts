@@ -8,23 +8,37 @@ import type { Database } from '../db/database';
 import { mergePush, type Held } from './merge';
 import { keyOf, records } from './tables';
 
-/** In characters. 50,000 words with 500,000 answers take about a fifth of it. */
+/** In characters. 50,000 words with 500,000 answers take under a fifth of it. */
 const MAX_STORED_SIZE = 1_000_000_000;
 
 const sizeOf = (rows: Held[]) => rows.reduce((sum, row) => sum + row.key.length + (row.json?.length ?? 0), 0);
 
-async function heldRows(db: Database, accountId: number, push: Push): Promise<Held[]> {
+/** One index lookup a value. Given the whole list, a planner without statistics reads all the account's rows. */
+async function rowsWith(db: Database, accountId: number, column: Column, values: string[]): Promise<Held[]> {
+  if (values.length === 0) {
+    return [];
+  }
   const { key, listKey, json, lastRestore } = records;
-  const select = async (column: Column, values: string[]) =>
-    values.length === 0
-      ? []
-      : db
-          .select({ key, listKey, json, lastRestore })
-          .from(records)
-          .where(and(eq(records.accountId, accountId), sql`${column} = ANY(${sql.param(values)}::text[])`));
+  const row = db
+    .select({ key, listKey, json, lastRestore })
+    .from(records)
+    .where(and(eq(records.accountId, accountId), sql`${column} = wanted`))
+    // A limit keeps the planner from folding the lookups back into one join.
+    .limit(Number.MAX_SAFE_INTEGER)
+    .as('row');
+  return db
+    .select({ key: row.key, listKey: row.listKey, json: row.json, lastRestore: row.lastRestore })
+    .from(sql`unnest(${sql.param(values)}::text[]) AS wanted`)
+    .crossJoinLateral(row);
+}
+
+async function heldRows(db: Database, accountId: number, push: Push): Promise<Held[]> {
   const deleted = push.deleted.map(({ kind, id }) => keyOf(kind, id));
   const sent = RECORD_KINDS.flatMap((kind) => push[kind].map(({ id }) => keyOf(kind, id)));
-  const rows = [...(await select(key, [...sent, ...deleted])), ...(await select(listKey, deleted))];
+  const rows = [
+    ...(await rowsWith(db, accountId, records.key, [...sent, ...deleted])),
+    ...(await rowsWith(db, accountId, records.listKey, deleted)),
+  ];
   return [...new Map(rows.map((row) => [row.key, row])).values()];
 }
 
