@@ -53,8 +53,7 @@ function validHeadword(typed: string): string {
 }
 
 async function keysInList(db: Db, listId: string, headwords: string[]): Promise<Set<string>> {
-  const held = await listsHolding(db, headwords);
-  return new Set(held.filter((row) => row.listId === listId).map((row) => row.key));
+  return new Set(await keysOfList(db, listId, headwords));
 }
 
 function alreadyListed(headword: string): LearnerError {

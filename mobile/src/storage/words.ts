@@ -47,17 +47,21 @@ export function wordsInList(
     .limit(limit);
 }
 
-/** Where the learner already has each of these headwords. */
+/** Where the learner already has each of these headwords. The cross join keeps it to one pass over an index. */
 export function listsHolding(db: Db, headwords: string[]) {
   return db
-    .select({ key: words.key, listId: words.listId, listName: lists.name })
+    .select({ key: words.key, listName: lists.name })
     .from(words)
-    .innerJoin(lists, eq(lists.id, words.listId))
-    .where(among(words.key, headwords.map(headwordKey)));
+    .crossJoin(lists)
+    .where(and(among(words.key, headwords.map(headwordKey)), eq(lists.id, words.listId)));
 }
 
-export async function keysOfList(db: Db, listId: string): Promise<string[]> {
-  const rows = await db.select({ key: words.key }).from(words).where(eq(words.listId, listId));
+/** The keys of all the list's words, or of those of `headwords` that it has. */
+export async function keysOfList(db: Db, listId: string, headwords?: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ key: words.key })
+    .from(words)
+    .where(and(eq(words.listId, listId), headwords && among(words.key, headwords.map(headwordKey))));
   return rows.map((row) => row.key);
 }
 
