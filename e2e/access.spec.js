@@ -16,11 +16,22 @@ async function seriousFaults(page) {
 for (const colorScheme of ['light', 'dark']) {
   test(`no screen has a serious accessibility fault in the ${colorScheme} theme`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
+    await page.goto('/');
+    await expect(page.getByText('Bring your own words')).toBeVisible();
+    expect.soft(await seriousFaults(page), 'onboarding').toEqual([]);
     await onboard(page);
     await importWords(page, 'apple, abandon, awkward, almost');
     await tap(page, 'abandon.*leave');
     await expect(page.getByText('Mnemonic')).toBeVisible();
     expect.soft(await seriousFaults(page), 'word').toEqual([]);
+    await tap(page, 'Practise pronunciation');
+    await expect(page.getByText('Hold to record')).toBeVisible();
+    expect.soft(await seriousFaults(page), 'pronunciation').toEqual([]);
+    await tap(page, 'Back');
+    await tap(page, 'Edit');
+    await expect(page.getByLabel('Headword')).toBeVisible();
+    expect.soft(await seriousFaults(page), 'editor').toEqual([]);
+    await tap(page, 'Close');
     await tap(page, 'Back');
     await expect(page.getByLabel('Search')).toBeVisible();
     expect.soft(await seriousFaults(page), 'list').toEqual([]);
@@ -35,6 +46,8 @@ for (const colorScheme of ['light', 'dark']) {
       '/import': 'free imports left',
       '/learn': 'Show answer',
       '/schedule': 'due today',
+      '/review': 'All caught up',
+      '/account': 'Send code',
       '/paywall': 'Monthly',
     };
     for (const [route, text] of Object.entries(routes)) {
@@ -42,5 +55,10 @@ for (const colorScheme of ['light', 'dark']) {
       await expect(page.getByText(text)).toBeVisible();
       expect.soft(await seriousFaults(page), route).toEqual([]);
     }
+    await tap(page, 'Subscribe');
+    await expect(page.getByText('Monthly')).toBeHidden();
+    await page.goto('/report');
+    await expect(page.locator('svg').getByText('0', { exact: true }).first()).toBeVisible();
+    expect.soft(await seriousFaults(page), '/report').toEqual([]);
   });
 }

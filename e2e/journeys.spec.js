@@ -173,3 +173,21 @@ test('a photo and a UTF-16 file each reach the preview', async ({ page }) => {
   await expect(page.getByTestId('preview-row')).toHaveText(['café咖啡馆', 'lantern灯笼']);
   await expect(page.getByLabel('List name')).toHaveValue('Unit 2');
 });
+
+test('an import can go into an existing list, which skips the words that it has', async ({ page }) => {
+  await onboard(page);
+  await importWords(page, 'apple, banana');
+  await page.goto('/import');
+  await previewWords(page, 'banana, cherry', 'Unused');
+  await tap(page, 'Add to an existing list');
+  await choose(page, '1. My list');
+  await tap(page, 'Confirm 1 word');
+  await expect(page.getByTestId('word-row')).toHaveText([/^apple/, /^banana/, /^cherry/]);
+});
+
+test('Settings opens the credits', async ({ page, context }) => {
+  await onboard(page);
+  await page.goto('/settings');
+  const [credits] = await Promise.all([context.waitForEvent('page'), tap(page, 'Credits')]);
+  await expect(credits.locator('body')).toContainText('WordNet');
+});

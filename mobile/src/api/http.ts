@@ -2,6 +2,9 @@ import { LearnerError } from '@vocab/core/learner-error';
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 import Constants from 'expo-constants';
 
+/** Empty in the browser build, which the server itself serves. */
+export const SERVER_ADDRESS: string = Constants.expoConfig?.extra?.apiBaseUrl ?? '';
+
 const TIMEOUT_MS = 20_000;
 // A proxy's way of saying that the server behind it is down.
 const GATEWAY_STATUSES = [502, 504];
@@ -50,8 +53,7 @@ function translate(error: unknown): never {
 
 export function createClient(): AxiosInstance {
   const client = axios.create({
-    // Unset in the browser build, which the server itself serves.
-    baseURL: Constants.expoConfig?.extra?.apiBaseUrl,
+    baseURL: SERVER_ADDRESS,
     timeout: TIMEOUT_MS,
     // React Native sends cookies unless told not to.
     withCredentials: false,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { TextButton } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { TabHeader } from '@/components/ui/Header';
 import { Section } from '@/components/ui/Panel';
@@ -7,6 +8,7 @@ import { ButtonRow, RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { showFailure } from '@/hooks/notices';
+import { openLicences } from '@/services/licences';
 import { saveSettings } from '@/services/settings';
 import { useSettings } from '@/state/settings';
 
@@ -62,6 +64,7 @@ export function SettingsScreen() {
           it there.
         </Txt>
       </Section>
+      <TextButton label="Credits and licences" onPress={() => openLicences().catch(showFailure)} />
     </Screen>
   );
 }

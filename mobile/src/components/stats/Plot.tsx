@@ -12,7 +12,9 @@ export interface PlotProps {
 }
 
 const PADDING = { top: 10, bottom: 26, left: 38, right: 14 };
-const MOST_LABELS = 7;
+/** At the labels' size, in px. */
+const LETTER_WIDTH = 6;
+const LABEL_GAP = 12;
 
 export default function Plot({
   points,
@@ -23,7 +25,9 @@ export default function Plot({
 }: PlotProps & { width: number; height: number }) {
   const colours = useColours();
   const data = points.map(({ value }, x) => ({ x, y: value }));
-  const every = points.length > MOST_LABELS + 1 ? Math.ceil(points.length / 4) : 1;
+  const slot = (width - PADDING.left - PADDING.right) / points.length;
+  const labelWidth = LETTER_WIDTH * Math.max(...points.map(({ label }) => label.length)) + LABEL_GAP;
+  const every = Math.ceil(labelWidth / slot);
   const ticks = data.map(({ x }) => x).filter((x) => x % every === 0);
   const top = max ?? Math.max(2, 2 * Math.ceil(Math.max(...points.map(({ value }) => value ?? 0)) / 2));
   const tickLabels = { fill: colours.caption, fontSize: 11, fontFamily: 'sans-serif', padding: 6 };
@@ -49,11 +53,7 @@ export default function Plot({
         style={{ axis: { stroke: 'none' }, grid: { stroke: colours.rule }, tickLabels }}
       />
       {shape === 'bars' ? (
-        <VictoryBar
-          data={data}
-          barWidth={(0.6 * (width - PADDING.left - PADDING.right)) / points.length}
-          style={{ data: { fill: colours.link } }}
-        />
+        <VictoryBar data={data} barWidth={0.6 * slot} style={{ data: { fill: colours.link } }} />
       ) : (
         <VictoryLine data={data} style={{ data: { stroke: colours.link, strokeWidth: 2 } }} />
       )}

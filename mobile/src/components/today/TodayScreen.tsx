@@ -78,7 +78,7 @@ function Overview({ today }: { today: Today }) {
         <Txt kind="caption">{`${counted(today.words, 'word')}: ${figure(today.unseen)} new, ${figure(today.learning)} learning, ${figure(today.mastered)} mastered`}</Txt>
       </Panel>
       <RowGroup>
-        <ButtonRow icon="calendar" label="Reminders" onPress={() => router.push('/schedule')} />
+        <ButtonRow icon="calendar" label="Reminders and calendar" onPress={() => router.push('/schedule')} />
       </RowGroup>
       {today.unseen < today.words && <BackupTip />}
     </>
