@@ -1,6 +1,6 @@
-export const MAX_HEADWORD_LENGTH = 50;
+const MAX_HEADWORD_LENGTH = 50;
 
-export type HeadwordFault = 'empty' | 'undecodable' | 'characters' | 'start' | 'length';
+type HeadwordFault = 'empty' | 'undecodable' | 'characters' | 'start' | 'length';
 
 export const HEADWORD_FAULT_TEXT: Record<HeadwordFault, string> = {
   empty: 'Type a word or phrase.',

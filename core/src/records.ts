@@ -39,7 +39,6 @@ export const contentSchema = z.object({
     .nullable(),
   contentAt: timeSchema,
 });
-export type WordContent = z.infer<typeof contentSchema>;
 
 export const progressSchema = z
   .object({

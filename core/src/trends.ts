@@ -1,7 +1,7 @@
 import { addDays, daysBetween, daysFrom, mondayOf, type Day } from './study-day';
 import { percentage } from './wording';
 
-export interface DayActivity {
+interface DayActivity {
   day: Day;
   reviews: number;
   correct: number;

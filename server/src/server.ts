@@ -10,7 +10,7 @@ import { acceptFirst } from './http/accept-first';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Lets requests in flight finish, then releases the port and the database. */
   close(): Promise<void>;

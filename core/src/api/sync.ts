@@ -17,7 +17,6 @@ const settingSchema = z
   .refine(({ id, value }) => preferencesSchema.shape[id].safeParse(value).success, 'Not a valid setting');
 
 const deletableSchema = z.object({ kind: z.enum(['lists', 'words', 'reviews', 'attempts']), id: z.uuid() });
-export type Deletable = z.infer<typeof deletableSchema>;
 
 /** A word always travels with its list, so a page can be stored without waiting for another. */
 const changesSchema = z

@@ -12,7 +12,7 @@ import { storeSettings } from '@/storage/settings';
 import { createList } from './lists';
 import { appendWords, type NewEntry } from './words';
 
-export interface ImportRequest {
+interface ImportRequest {
   /** A new list's id is chosen before Confirm, so that a second tap finds the list and adds nothing. */
   listId: string;
   name: string;

@@ -5,7 +5,7 @@ import { and, between, count, eq, gt, isNotNull, sql, type Column } from 'drizzl
 import type { Db } from './database';
 import { dayTotals, dueTotals, listTotals, words } from './schema';
 
-export type DayTotals = typeof dayTotals.$inferSelect;
+type DayTotals = typeof dayTotals.$inferSelect;
 
 const total = (column: Column) => sql<number>`coalesce(sum(${column}), 0)`;
 

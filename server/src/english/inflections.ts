@@ -2,7 +2,7 @@ import lemmatizer from 'wink-lemmatizer';
 
 import { type WordClass, wordSet } from './words';
 
-export type InflectionName =
+type InflectionName =
   'plural' | 'present tense' | 'past tense' | 'past participle' | '-ing form' | 'comparative' | 'superlative';
 
 export interface Inflection {
@@ -35,7 +35,7 @@ const PLAIN_ENDINGS = wordSet('s es ed ing er est');
 const PARTICIPLES = wordSet('begun drunk rung shrunk sprung stunk sung sunk swum');
 
 /** Every way to add an ending to a stem, as English spells it: hoping and hopping, but both traveled and travelled. */
-export function withEnding(base: string, ending: string): string[] {
+function withEnding(base: string, ending: string): string[] {
   if (/[^aeiou]y$/.test(base) && !ending.startsWith('i')) {
     const changed = `${base.slice(0, -1)}${ending === 's' ? 'ies' : `i${ending}`}`;
     return base.length <= 3 && !/^(s|ed)$/.test(ending) ? [changed, base + ending] : [changed];

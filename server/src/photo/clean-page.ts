@@ -10,7 +10,7 @@ const MOST_INK_POINTS = 8000;
 const MOST_TILT = 25;
 const SMALL_SIDE = 1600;
 
-export interface CleanPage {
+interface CleanPage {
   image: GreyImage;
   /** The clockwise turns that may set the text upright, the likeliest first. */
   turns: number[];

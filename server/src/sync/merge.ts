@@ -11,7 +11,7 @@ export interface Held {
   lastRestore: string | null;
 }
 
-export interface Merged extends Held {
+interface Merged extends Held {
   /** False where the sender's version lost, in whole or in part, so that it must pull this one. */
   senderHasIt: boolean;
 }

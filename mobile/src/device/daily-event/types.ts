@@ -18,7 +18,7 @@ export interface CalendarChoice {
   account: string;
 }
 
-export interface EventSeries {
+interface EventSeries {
   id: string;
   calendarId: string;
   notes: string;

@@ -10,7 +10,7 @@ import { Platform } from 'react-native';
 import { LANGUAGE, type SpeechRoute } from './recogniser';
 
 export type SpeechFault = ExpoSpeechRecognitionErrorCode;
-export type SpeechOutcome = { transcript: string } | { fault: SpeechFault };
+type SpeechOutcome = { transcript: string } | { fault: SpeechFault };
 
 export interface Listening {
   outcome: Promise<SpeechOutcome>;

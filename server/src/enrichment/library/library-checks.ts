@@ -8,7 +8,7 @@ import { wordsOf } from '../../english/words';
 import { cardFaults } from '../card-checks';
 import { type CardFile, compareLines, headwordOfLine, type LibraryCard, parseCardLine } from './card-file';
 
-export interface LibraryFault {
+interface LibraryFault {
   path: string;
   line: number;
   headword: string;

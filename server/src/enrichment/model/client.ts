@@ -12,7 +12,7 @@ export interface ChatMessage {
   content: string;
 }
 
-export interface ChatRequest {
+interface ChatRequest {
   messages: ChatMessage[];
   /** The JSON schema of the answer. */
   schema: object;
