@@ -9,6 +9,8 @@ const WORDS = [...'abcdefghij'].flatMap((first) =>
 const rowOf = (page, word) => page.getByLabel(`Delete ${word}`, { exact: true });
 
 async function scrollToEnd(page) {
+  // A wheel stays with whatever it first turned over, so the rows have to be there.
+  await expect(rowOf(page, WORDS[0])).toBeInViewport();
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 900);

@@ -59,8 +59,11 @@ export function ListWords({ listId, filter, search, header }: Props) {
 
   return (
     <LongList
+      // A list that has been empty can stay stuck at its first rows, so it starts afresh.
+      key={String(count > 0)}
       ref={list}
       data={words.data}
+      initialNumToRender={PAGE}
       keyExtractor={keyByPlace}
       renderItem={renderWord}
       ListHeaderComponent={header}
