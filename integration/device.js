@@ -66,7 +66,13 @@ export async function newDevice(backend, { pro = true } = {}) {
     /** Runs after the server has acted and before the app hears of it. It may return 'lost'. */
     beforeReply: async () => undefined,
     settings: () => app.useSettings.getState(),
-    records: () => app.read(app.readRecords),
+    async records() {
+      const records = { lists: [], words: [], reviews: [], attempts: [] };
+      for (const [kind, rows] of Object.entries(records)) {
+        await app.read((db) => app.readPages(db, kind, (page) => rows.push(...page)));
+      }
+      return records;
+    },
     headwords: async () => (await device.records()).words.map((word) => word.headword).sort(),
 
     /** A new phone out of the box. */

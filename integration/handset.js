@@ -12,7 +12,11 @@ export function now() {
   return { at, day: dayAt(at, timeZone()) };
 }
 
-export const offerFile = async (_name, _type, text) => void (handset.file = text);
+export async function offerFile(_name, _type, fill) {
+  handset.file = '';
+  await fill((text) => (handset.file += text));
+}
+
 export const pickFile = async () => ({ size: handset.file.length, text: async () => handset.file });
 export const clearCachedFiles = () => undefined;
 export const refreshMirrors = async () => undefined;

@@ -17,8 +17,28 @@ const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
-export function writeBackup(backup: Backup): string {
-  return JSON.stringify({ format: FORMAT, version: VERSION, ...backup });
+const KINDS = ['lists', 'words', 'reviews', 'attempts'] as const;
+export type BackupKind = (typeof KINDS)[number];
+
+/** Writes a page of records at a time, so that a large collection is never in memory whole. */
+export async function writeBackup(
+  head: Omit<Backup, BackupKind>,
+  readPages: (kind: BackupKind, take: (page: object[]) => void) => Promise<void>,
+  append: (text: string) => void,
+): Promise<void> {
+  append(JSON.stringify({ format: FORMAT, version: VERSION, ...head }).slice(0, -'}'.length));
+  for (const kind of KINDS) {
+    let separator = '';
+    append(`,"${kind}":[`);
+    await readPages(kind, (page) => {
+      if (page.length > 0) {
+        append(separator + JSON.stringify(page).slice(1, -1));
+        separator = ',';
+      }
+    });
+    append(']');
+  }
+  append('}');
 }
 
 export function readBackup(text: string): { backup: Backup } | { fault: string } {

@@ -20,5 +20,5 @@ export async function offerCalendarFile(name: string, items: CalendarItem[]): Pr
     ['prodid', {}, 'text', '-//AI Vocabulary Learning//EN'],
   ];
   const text = ICAL.stringify(['vcalendar', header, items.map(toJCal)]);
-  await offerFile(name, 'text/calendar', text);
+  await offerFile(name, 'text/calendar', (append) => append(text));
 }

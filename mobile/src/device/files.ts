@@ -14,9 +14,14 @@ export async function pickFile(): Promise<PickedFile | null> {
 }
 
 /** Hands the file to the learner: the share sheet on a phone, a download in a browser. */
-export async function offerFile(name: string, mimeType: string, text: string): Promise<void> {
+export async function offerFile(
+  name: string,
+  mimeType: string,
+  fill: (append: (text: string) => void) => void | Promise<void>,
+): Promise<void> {
   const file = new File(Paths.cache, name);
-  file.write(text);
+  file.write('');
+  await fill((text) => file.write(text, { append: true }));
   await shareAsync(file.uri, { mimeType });
 }
 

@@ -17,9 +17,11 @@ export const pickFile: typeof Native.pickFile = async () => {
   };
 };
 
-export const offerFile: typeof Native.offerFile = async (name, mimeType, text) => {
+export const offerFile: typeof Native.offerFile = async (name, mimeType, fill) => {
+  const parts: Blob[] = [];
+  await fill((text) => parts.push(new Blob([text])));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);

@@ -10,7 +10,7 @@ import { newId } from '@/device/ids';
 import { useSettings } from '@/state/settings';
 import { signal } from '@/state/signals';
 import { isInStep } from '@/state/sync';
-import { mergeRecords, readRecords, removeRecords, restampRecords } from '@/storage/all-records';
+import { mergeRecords, readPages, removeRecords, restampRecords } from '@/storage/all-records';
 import { read, write } from '@/storage/database';
 import { setRestore } from '@/storage/outbox';
 import { storeSettings } from '@/storage/settings';
@@ -24,8 +24,11 @@ export async function saveBackup(): Promise<void> {
   const { at, day } = now();
   // Parsing keeps the preferences and drops whatever belongs to this device.
   const settings = preferencesSchema.parse(useSettings.getState());
-  const text = writeBackup({ createdAt: new Date(at).toISOString(), settings, ...(await read(readRecords)) });
-  await offerFile(`vocabulary-backup-${day}.json`, 'application/json', text);
+  const head = { createdAt: new Date(at).toISOString(), settings };
+  // One read, so that nothing changes between the pages.
+  await offerFile(`vocabulary-backup-${day}.json`, 'application/json', (append) =>
+    read((db) => writeBackup(head, (kind, take) => readPages(db, kind, take), append)),
+  );
   await saveSettings({ lastBackupAt: at, backupTipSeen: true });
 }
 

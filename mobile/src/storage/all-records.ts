@@ -1,37 +1,28 @@
 // Everything that the learner owns at once, for backup, restore, sync and delete-all.
-import type { Backup } from '@vocab/core/backup-file';
+import type { Backup, BackupKind } from '@vocab/core/backup-file';
 import { contentSchema, progressSchema } from '@vocab/core/records';
 import { getTableColumns, gt, sql } from 'drizzle-orm';
 
 import { insertRows } from './bulk';
 import type { Db, Tx } from './database';
-import { attempts, dayTotals, dueTotals, lists, reviews, words } from './schema';
+import { attempts, dayTotals, dueTotals, lists, RECORD_TABLES, reviews, words } from './schema';
 import { insertWords, selectWords } from './words';
-
-export type Records = Pick<Backup, 'lists' | 'words' | 'reviews' | 'attempts'>;
 
 const PAGE = 5000;
 
-async function paged<Row extends { id: string }>(pageAfter: (id: string) => Promise<Row[]>): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (;;) {
-    const page = await pageAfter(rows.at(-1)?.id ?? '');
-    rows.push(...page);
-    if (page.length < PAGE) {
-      return rows;
-    }
-  }
+function pageAfter(db: Db, kind: BackupKind, lastId: string): Promise<{ id: string }[]> {
+  const table = RECORD_TABLES[kind];
+  const query = kind === 'words' ? selectWords(db) : db.select().from(table);
+  return query.where(gt(table.id, lastId)).orderBy(table.id).limit(PAGE);
 }
 
-export async function readRecords(db: Db): Promise<Records> {
-  return {
-    lists: await db.select().from(lists).orderBy(lists.id),
-    words: await paged((id) => selectWords(db).where(gt(words.id, id)).orderBy(words.id).limit(PAGE)),
-    reviews: await paged((id) =>
-      db.select().from(reviews).where(gt(reviews.id, id)).orderBy(reviews.id).limit(PAGE),
-    ),
-    attempts: await db.select().from(attempts).orderBy(attempts.id),
-  };
+/** Hands over every record of one kind, in order of id. */
+export async function readPages(db: Db, kind: BackupKind, take: (page: object[]) => void): Promise<void> {
+  for (let lastId: string | undefined = ''; lastId !== undefined;) {
+    const page: { id: string }[] = await pageAfter(db, kind, lastId);
+    take(page);
+    lastId = page[PAGE - 1]?.id;
+  }
 }
 
 /** Takes each of these fields from the incoming word where its stamp is the later one. */
@@ -46,7 +37,7 @@ function laterWins(fields: string[], stamp: string, beats: string): string[] {
 /** Adds what is missing. Where both sides have a record the later one stays, content and progress apart. */
 export async function mergeRecords(
   tx: Tx,
-  records: Records,
+  records: Pick<Backup, BackupKind>,
   onTie: 'own' | 'incoming' = 'own',
 ): Promise<void> {
   const beats = onTie === 'own' ? '>' : '>=';

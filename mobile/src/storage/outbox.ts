@@ -3,11 +3,9 @@ import { SYNC_PAGE, type Changes } from '@vocab/core/api/sync';
 import { eq, isNotNull, or, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
-import { attempts, lists, outbox, outboxSwitch, reviews, words } from './schema';
+import { outbox, outboxSwitch, RECORD_TABLES } from './schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
-
-export const TABLES = { lists, words, reviews, attempts };
 
 /** In order of kind, which puts a restored list ahead of its words. */
 export function outboxPage(db: Db): Promise<OutboxEntry[]> {
@@ -46,7 +44,7 @@ export async function stopTracking(db: Db): Promise<void> {
 }
 
 export async function enqueueRecords(db: Db, restore: string | null): Promise<void> {
-  for (const [kind, table] of Object.entries(TABLES)) {
+  for (const [kind, table] of Object.entries(RECORD_TABLES)) {
     await db.run(sql`INSERT INTO outbox SELECT ${kind}, id, 0, 0, ${restore} FROM ${table}`);
   }
 }

@@ -63,6 +63,8 @@ export const attempts = sqliteTable('attempts', {
   updatedAt: integer('updated_at').notNull(),
 });
 
+export const RECORD_TABLES = { lists, words, reviews, attempts };
+
 export const reminderLinks = sqliteTable('reminder_links', {
   wordId: text('word_id').notNull(),
   day: text('day').notNull(),

@@ -5,8 +5,8 @@ import { preferencesSchema } from '@vocab/core/records';
 import { mergeRecords } from './all-records';
 import { among } from './bulk';
 import type { Db, Tx } from './database';
-import { enqueueLaterThan, setTracking, TABLES, type OutboxEntry } from './outbox';
-import { attempts, lists, reviews, settings } from './schema';
+import { enqueueLaterThan, setTracking, type OutboxEntry } from './outbox';
+import { attempts, lists, RECORD_TABLES, reviews, settings } from './schema';
 import { mergeSettings } from './settings';
 import { wordsByIds } from './words';
 
@@ -50,7 +50,7 @@ export async function storeChanges(tx: Tx, changes: Changes): Promise<void> {
   await enqueueLaterThan(tx.db, changes);
   await mergeRecords(tx, changes, 'incoming');
   await mergeSettings(tx, changes.settings);
-  for (const [kind, table] of Object.entries(TABLES)) {
+  for (const [kind, table] of Object.entries(RECORD_TABLES)) {
     const ids = changes.deleted.filter((record) => record.kind === kind).map((record) => record.id);
     if (ids.length > 0) {
       await tx.db.delete(table).where(among(table.id, ids));

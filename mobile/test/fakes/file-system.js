@@ -12,7 +12,7 @@ export class File {
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
   text = async () => fs.readFileSync(this.uri, 'utf8');
-  write = (text) => fs.writeFileSync(this.uri, text);
+  write = (text, { append } = {}) => fs.writeFileSync(this.uri, text, { flag: append ? 'a' : 'w' });
   delete = () => fs.rmSync(this.uri);
 }
 
