@@ -5,9 +5,10 @@ import path from 'node:path';
 import { loadLists } from '@/services/lists';
 import { loadWordHistory } from '@/services/words';
 import { useSettings } from '@/state/settings';
+import { isInStep } from '@/state/sync';
 
 import { databasePath } from '../fakes/sqlite';
-import { launch, restore, wordsOf } from '../support/learner';
+import { launch, restore, tablesOnDisk, wordsOf } from '../support/learner';
 
 const fixture = (name) => path.join(path.dirname(expect.getState().testPath), '../fixtures', name);
 
@@ -35,6 +36,14 @@ test('a database of format 1 opens whole', async () => {
   fs.copyFileSync(fixture('database-1.db'), databasePath('vocabulary.db'));
   await launch();
   await expectEverything();
+});
+
+test('a database of format 3 opens whole, with its account and its unsent deletion', async () => {
+  fs.copyFileSync(fixture('database-3.db'), databasePath('vocabulary.db'));
+  await launch();
+  await expectEverything();
+  expect(isInStep(useSettings.getState())).toBe(true);
+  expect((await tablesOnDisk()).outbox).toMatchObject([{ kind: 'words', deleted: 1 }]);
 });
 
 test('a backup of format 1 restores whole', async () => {
