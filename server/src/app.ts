@@ -17,20 +17,27 @@ import { createSyncRoutes } from './sync/routes';
 
 const API_PATHS = ['/health', '/ai/*', '/auth/*', '/sync/*'];
 
-/** For each address. A class of 50 that imports 500 words each at once makes 1,250 requests. */
-const REQUESTS_PER_MINUTE = 10_000;
-const PHOTOS_PER_MINUTE = 300;
+/**
+ * Requests in a number of seconds for each address, which a whole school may share. A class of 50 that imports 500
+ * words each at once makes 1,250.
+ */
+const LIMITS = {
+  requests: { points: 10_000, duration: 60 },
+  photos: { points: 300, duration: 60 },
+  codes: { points: 300, duration: 3600 },
+};
 
 export function createApp(settings: Settings, db: Database): { routes: Hono; close(): Promise<void> } {
   const app = new Hono();
   const ai = createAiRoutes(settings, db);
 
   app.use(securityHeaders);
-  const apiRateLimit = limitRate(REQUESTS_PER_MINUTE);
+  const apiRateLimit = limitRate(LIMITS.requests, settings.PROXIES);
   for (const path of API_PATHS) {
     app.use(path, allowLocalOrigins, noStore, apiRateLimit);
   }
-  app.use('/ai/extract', limitRate(PHOTOS_PER_MINUTE));
+  app.use('/ai/extract', limitRate(LIMITS.photos, settings.PROXIES));
+  app.use('/auth/code', limitRate(LIMITS.codes, settings.PROXIES));
 
   app.get('/health', (c) => c.json(ai.health));
   app.route('/', ai.routes);

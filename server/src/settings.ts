@@ -24,6 +24,9 @@ const settingsSchema = z.object({
     .string()
     .default('127.0.0.1')
     .describe('Address to listen on (127.0.0.1); 0.0.0.0 lets phones connect'),
+  PROXIES: wholeNumber(0, 10)
+    .default(0)
+    .describe('Proxies in front (0) that add to X-Forwarded-For, which rate limits then go by'),
   DATA_DIR: z
     .string()
     .transform((path) => resolve(path))

@@ -78,11 +78,27 @@ test('names a bad setting, a busy port and a folder in use', async () => {
 });
 
 test('the rate limit says when to try again', async () => {
-  const app = new Hono().use(limitRate(1)).get('/', (c) => c.text('ok'));
+  const app = new Hono().use(limitRate({ points: 1, duration: 60 }, 0)).get('/', (c) => c.text('ok'));
   expect((await app.request('/')).status).toBe(200);
   const refused = await app.request('/');
   expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, expect.stringMatching(/^\d+$/)]);
 });
+
+test.each([
+  [0, '192.0.2.1', '192.0.2.2', 429],
+  [1, '192.0.2.1', '192.0.2.2', 200],
+  [1, '198.51.100.1, 192.0.2.1', '198.51.100.2, 192.0.2.1', 429],
+  [2, '192.0.2.1, 10.0.0.1', '192.0.2.2, 10.0.0.1', 200],
+  [2, '198.51.100.1, 192.0.2.1, 10.0.0.1', '192.0.2.1,10.0.0.2', 429],
+])(
+  'behind %i proxies, after a request for "%s" one for "%s" gets %i',
+  async (proxies, first, second, status) => {
+    const app = new Hono().use(limitRate({ points: 1, duration: 60 }, proxies)).get('/', (c) => c.text('ok'));
+    const forwardedFor = (chain) => app.request('/', { headers: { 'X-Forwarded-For': chain } });
+    expect((await forwardedFor(first)).status).toBe(200);
+    expect((await forwardedFor(second)).status).toBe(status);
+  },
+);
 
 test('serves the browser build', async () => {
   const root = join(folder, 'web');

@@ -3,19 +3,15 @@ import { Hono } from 'hono';
 
 import type { Database } from '../db/database';
 import { limitBody, readJson } from '../http/json-body';
-import { limitRate } from '../http/rate-limit';
 import { logFailure } from '../log-failure';
 import { issueCode, redeemCode } from './codes';
 import type { SendCode } from './send-code';
 import { closeSession, openSession, requireSession } from './sessions';
 
-/** For each client address, which a whole school may share. */
-const CODES_PER_HOUR = 300;
-
 export function createAccountRoutes(db: Database, sendCode: SendCode) {
   return new Hono()
     .use(limitBody(1024))
-    .post('/code', limitRate(CODES_PER_HOUR, 3600), async (c) => {
+    .post('/code', async (c) => {
       const { email } = await readJson(c, codeRequestSchema);
       const code = await issueCode(db, email, Date.now());
       if (!code) {
