@@ -1,9 +1,10 @@
+import { BARE_POS, labelTest, LEVEL } from './fields';
 import { markHeadings } from './headings';
 import { unquoted } from './markup';
 import { sample, share, type Row } from './rows';
 import { wordsInRun } from './runs';
 import { glossSplitterFor, splitGloss } from './split-gloss';
-import { isHeadword, isSentence, opensWithGrammar, POS_NAME, startsForeign } from './text-kinds';
+import { isHeadword, isSentence, opensWithGrammar, startsForeign } from './text-kinds';
 
 /** A would-be entry that has not yet met the entry rule. */
 export interface Candidate {
@@ -17,16 +18,13 @@ export interface Candidate {
 
 const STARS = /^[*★☆△▲†+^]{1,4} ?(?=[A-Za-z])|^-(?=[A-Za-z]{3})|[*★☆△▲†]{1,4}$/g;
 const OPTIONAL_LEAD = /^\((?:to|an?|the|be|to be)\) ?(?=[A-Za-z])/i;
-const BARE_POS = new RegExp(`^(?:${POS_NAME})$`, 'i');
-const FIELD_LABEL =
-  /^(?:examples?|ex|definition|def|meaning|synonyms?|syn|antonyms?|ant|translation|pronunciation|part of speech|usage|notes?|sentence|collocations?|origin) ?[:：]/i;
 
 /** Which lines of this list describe the word above them. */
 function continuationTest(content: Row[]): (row: Row) => boolean {
   const texts = sample(content).map((row) => row.text);
   const describes = (text: string) => startsForeign(text) || opensWithGrammar(text) || isSentence(text);
-  const labels = texts.map((text) => FIELD_LABEL.exec(text)?.[0]).filter(Boolean);
-  const labelled = new Set(labels).size < labels.length;
+  const isLabelled = labelTest(content);
+  const levelsBelow = share(texts, (text) => LEVEL.test(text)) >= 0.2;
   const followers = texts.flatMap((text, index) => (describes(text) ? [] : [texts[index + 1] ?? '']));
   const glossesBelow = share(followers, describes) >= 0.4;
   const posLines = texts.filter((text) => BARE_POS.test(text)).length;
@@ -37,14 +35,10 @@ function continuationTest(content: Row[]): (row: Row) => boolean {
     if (beside) {
       return false;
     }
-    if (
-      opensWithGrammar(text) ||
-      /^e\.g\.[ ,:]+[A-Za-z]/.test(text) ||
-      (labelled && FIELD_LABEL.test(text))
-    ) {
+    if (opensWithGrammar(text) || /^e\.g\.[ ,:]+[A-Za-z]/.test(text) || isLabelled(text)) {
       return true;
     }
-    if (labelsBelow && BARE_POS.test(text)) {
+    if ((labelsBelow && BARE_POS.test(text)) || (levelsBelow && LEVEL.test(text))) {
       return true;
     }
     const { head, note } = splitGloss(text);
@@ -75,8 +69,8 @@ function markCutWords(candidates: Candidate[]): void {
 export function findCandidates(unmarked: Row[]): Candidate[] {
   const rows = markHeadings(unmarked);
   const content = rows.filter((row) => !row.skip);
-  const split = glossSplitterFor(content.map((row) => row.text));
   const continues = continuationTest(content);
+  const split = glossSplitterFor(sample(content).flatMap((row) => (continues(row) ? [] : row.text)));
   const candidates: Candidate[] = [];
   for (const row of rows) {
     const { line, source, text, beside = '', skip } = row;

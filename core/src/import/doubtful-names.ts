@@ -3,7 +3,7 @@ import { findHeader, isTableRule, namesWords } from './header';
 import { SKIPPED, standsOut } from './headings';
 import { plainLines } from './line-shape';
 import { unquoted } from './markup';
-import { sample, type Row } from './rows';
+import { rewritten, sample, type Row } from './rows';
 import { EVERY_ENTRY, type Layout, type Shape } from './shape';
 import { GAP, type Table } from './table';
 
@@ -41,16 +41,16 @@ export function headerOnlyShape(table: Table): Shape | null {
     id: EVERY_ENTRY.id,
     label: 'Words to learn',
     rows: () =>
-      plainLines(table.rows.flatMap((row): Row[] => (row === last ? cellRows(row, filled) : [row]))),
+      plainLines(
+        table.rows.flatMap((row): Row[] =>
+          row === last ? filled.map((cell) => rewritten(row, cell)) : [row],
+        ),
+      ),
   };
   const typed = table.delimiter === GAP || table.delimiter === '，' || /[,;] /.test(last.source);
   return typed
     ? { layouts: [words, names], question: 'Are these words to learn, or column names with no rows?' }
     : { layouts: [names, words], question: ONLY_NAMES };
-}
-
-function cellRows({ line }: Row, cells: string[]): Row[] {
-  return cells.map((cell) => ({ line, source: cell, text: cell }));
 }
 
 /** One column whose first line is "Word". It is the column's name by default only where its capital stands out. */

@@ -30,6 +30,7 @@ function suggestFix(text: string): string | null {
       .replace(/^([^ /]+(?: [^ /]+)*) ?\/ ?(.*)$/, (_, first: string, rest: string) => firstForm(first, rest))
       .replace(/[.…]{2,}|…/g, ' ')
       .replace(/[().!?"“”·¹²³。]/g, '')
+      .replace(/ [\ud83c-\ud83e][^A-Za-z]*$/, '')
       .replace(/–/g, '-')
       .replace(/[`ˈ]/g, "'")
       .replace(/^[-' ]+/, ''),

@@ -1,10 +1,14 @@
+import { withoutWordLabels } from './fields';
 import { isNamePair } from './header';
 import { furnitureReason, SKIPPED } from './headings';
-import { sample, type Row } from './rows';
+import { markWrapping } from './messages';
+import { rewritten, sample, share, type Row } from './rows';
 import { splitGloss } from './split-gloss';
 
-const LABELLED_RUN = /^([^:：,;\t]{1,40})[:：] ?([a-z][a-z' -]{0,49}[,;，] ?[a-z].*)$/;
+const LABELLED_RUN = /^([^:：;\t]{1,120})[:：] ?([a-z][a-z' -]{0,49}(?:\([^()]{1,40}\))?[,;，、] ?[a-z].*)$/;
 const NAMES_A_LIST = /^(?:[A-Z][a-z']{1,12} (?:words|vocabulary|vocab)|Words|Vocabulary|Vocab)$/;
+const SPEAKS_OF_WORDS =
+  /(?:^| )(?:words|vocab(?:ulary)?|verbs|phrases|palabras|palavras|parole|mots|wörter|kelimeler|từ mới|слова)(?: |$)|单词|単語|단어/i;
 const NOTE_PROPERTY = /^(?:title|tags|aliases|date|created):/;
 const MOST_PROPERTY_LINES = 40;
 
@@ -18,7 +22,7 @@ function unwrapped(rows: Row[]): Row[] {
   }
   return rows.map((row) => {
     const source = isWrapped(row) ? row.source.slice(1, -1).replace(/""/g, '"') : row.source;
-    return { line: row.line, source, text: source };
+    return rewritten(row, source);
   });
 }
 
@@ -31,23 +35,31 @@ function frontMatterLength(rows: Row[]): number {
   return isFrontMatter ? end + 2 : 0;
 }
 
-/** "Unit 1: oak, elm" is a heading and its words. */
-function partHeading(row: Row): Row[] {
+const namesList = (label: string) => NAMES_A_LIST.test(label) || furnitureReason(label) === SKIPPED.heading;
+
+/** "Unit 1: oak, elm" is a heading and its words. So is "Words for Monday: oak, elm", where no meanings stand around it. */
+function partHeading(row: Row, glossed: boolean): Row[] {
   const [, label, run] = LABELLED_RUN.exec(row.source) ?? [];
-  if (label && run && (NAMES_A_LIST.test(label) || furnitureReason(label) === SKIPPED.heading)) {
-    return [
-      { line: row.line, source: label, text: label, skip: SKIPPED.heading },
-      { line: row.line, source: run, text: run },
-    ];
+  if (
+    label &&
+    run &&
+    (namesList(label) || (!glossed && label.includes(' ') && SPEAKS_OF_WORDS.test(label)))
+  ) {
+    return [{ ...rewritten(row, label), skip: SKIPPED.heading }, rewritten(row, run)];
   }
-  return [{ line: row.line, source: row.source, text: row.text, skip: furnitureReason(row.source) }];
+  return [
+    { line: row.line, source: row.source, text: row.text, skip: row.skip ?? furnitureReason(row.source) },
+  ];
 }
 
 /** Marks the rows that hold no words, whatever the shape of the list turns out to be. */
 export function markFurniture(lines: Row[]): Row[] {
   const properties = frontMatterLength(lines);
-  return unwrapped(lines).flatMap((row, index) =>
-    index < properties ? [{ ...row, skip: SKIPPED.setting }] : partHeading(row),
+  const rows = markWrapping(withoutWordLabels(unwrapped(lines)));
+  const others = sample(rows).filter(({ source }) => !SPEAKS_OF_WORDS.test(source.slice(0, 120)));
+  const glossed = share(others, ({ source }) => splitGloss(source.slice(0, 200)).note !== '') >= 0.5;
+  return rows.flatMap((row, index) =>
+    index < properties ? [{ ...row, skip: SKIPPED.setting }] : partHeading(row, glossed),
   );
 }
 

@@ -10,7 +10,7 @@ const WORD =
 const OTHER =
   'meanings?|definitions?|def|translations?|gloss|explanation|description|examples?|sentences?|usage|context|notes?|back|' +
   'pos|parts? of speech|word class|type|class|ipa|phonetics?|pronunciation|transcription|synonyms?|antonyms?|level|cefr|' +
-  'tags?|topic|category|unit|book|title|source|date|rank|freq(?:uency)?|count|id|no|nr|number|index|#|№|past|' +
+  'name|learnable|status|created|tags?|topic|category|unit|book|title|source|date|rank|freq(?:uency)?|count|id|no|nr|number|index|#|№|past|' +
   'chinese|spanish|french|german|russian|japanese|korean|italian|portuguese|vietnamese|turkish|polish|arabic|' +
   'deutsch|español|français|italiano|português|polski|türkçe|nederlands|русский|tiếng việt|' +
   'bedeutung|übersetzung|significado|traducción|tradução|traduction|anlam|nghĩa|phiên âm|перевод|значение|транскрипция|' +
@@ -39,9 +39,12 @@ export function isTableRule(source: string | undefined): boolean {
   return source !== undefined && source.includes('|') && MARKDOWN_RULE.test(source.trim());
 }
 
+export function namesEnglish(text: string): boolean {
+  return NAMES_ENGLISH.test(text.trim().toLowerCase());
+}
+
 export function namesWords(text: string): boolean {
-  const name = text.trim().toLowerCase();
-  return NAMES_ENGLISH.test(name) || NAMES_WORDS.test(name);
+  return namesEnglish(text) || NAMES_WORDS.test(text.trim().toLowerCase());
 }
 
 /** Whether the two texts are the names of a word and of its meaning. */

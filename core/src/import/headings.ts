@@ -1,4 +1,5 @@
 import { withoutMarkup } from './markup';
+import { remarks } from './remarks';
 import { sample, share, type Row } from './rows';
 import { splitGloss } from './split-gloss';
 import { startsForeign } from './text-kinds';
@@ -11,18 +12,20 @@ export const SKIPPED = {
   page: 'Page number',
   setting: 'Export setting',
   total: 'Total row',
+  remark: 'Text around the list',
   noWord: 'Nothing in the column of words',
 } as const;
 
 const SECTION =
   'unit|lesson|chapter|day|week|part|section|module|level|list|word ?list|sublist|set|group|topic|test|book|stage|' +
-  'grade|year|term|theme|band|passage|text|vocabulary|vocab|session|class|review|lektion|unidad|unité|lección|leçon';
+  'grade|year|term|theme|band|passage|text|vocabulary|vocab|session|class|review|lektion|unidad|unité|lección|leçon|aula';
 const COUNT = 'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
 const NUMBERED_SECTION = new RegExp(
   `^[-=*~#[(【 ]{0,12}(?:${SECTION})[ _.#-]{0,2}\\d{1,4}[a-z]?(?![a-z\\d])`,
   'i',
 );
 const NAMED_SECTION = new RegExp(`^(?:${SECTION}) (?:${COUNT}|[a-h]|[ivx]{1,5})(?:$|[:：.]| [-–—])`, 'i');
+const ENDS_IN_SECTION = new RegExp(` (?:${SECTION}) ?\\d{1,4}$`, 'i');
 const LIST_TITLE = /\b(?:vocab(?:ulary)?|word ?list|words|glossary|(?:spelling|reading) list)\b/i;
 
 const FURNITURE: [RegExp, string][] = [
@@ -37,6 +40,8 @@ const FURNITURE: [RegExp, string][] = [
     /^([-=*~—])\1+ ?[^-=*~—]{1,80} \1{2,}$|^([-=—])\2{2,}[^-=—]{1,80}\2{3,}$|^【[^【】]{1,40}】$/,
     SKIPPED.heading,
   ],
+  [/^[-–—=*~]{1,3} [A-Z] [-–—=*~]{1,3}$/, SKIPPED.heading],
+  [/^\d{1,5} (?:words|terms|cards)$|^Terms in this set \(\d{1,5}\)$/, SKIPPED.title],
   [/^第.{1,6}[单單课課章天周组部节]/, SKIPPED.heading],
 ];
 
@@ -105,10 +110,19 @@ function titles(rows: Row[]): Row[] {
       index === 0 && /^[A-Z][^,;]* /.test(head.slice(0, 80)) && LIST_TITLE.test(head) && !startsForeign(note);
     const foreign = startsForeign(row.text) && !/[A-Za-z]{3}/.test(row.text.replace(/[A-Z]{3,}/g, ''));
     const caption = index === 0 && overTable && note === '' && head.includes(' ') && standsOut(head, below);
-    return !row.beside && (named || foreign || caption);
+    const endsInSection = ({ source }: Row) => ENDS_IN_SECTION.test(source.trim().slice(-40));
+    const numbered = index === 0 && /^[A-Z]/.test(head) && endsInSection(row) && !below.some(endsInSection);
+    return !row.beside && (named || foreign || caption || numbered);
   };
   const first = rows.slice(0, 4).findIndex((row, index) => !isTitle(row, index));
   return rows.slice(0, Math.max(first, 0));
+}
+
+/** A capitalised line that is all in bold, among words that have meanings beside them. */
+function boldHeadings(rows: Row[]): Row[] {
+  const isBold = ({ source }: Row) => /^[^\w*-]{0,6}\*\*[A-Z][^*]{1,60}\*\*$/.test(source.trim());
+  const others = sample(rows).filter((row) => !isBold(row));
+  return rows.filter((row) => !row.beside && isBold(row) && standsOut(row.text, others));
 }
 
 /** Marks the titles and headings that only the rest of the list gives away. */
@@ -118,6 +132,8 @@ export function markHeadings(rows: Row[]): Row[] {
   const glossed = share(others, (row) => Boolean(row.beside || splitGloss(row.text).note)) >= 0.6;
   const reasons = new Map<Row, string>();
   letterHeadings(content, glossed).forEach((row) => reasons.set(row, SKIPPED.heading));
+  (glossed ? boldHeadings(content) : []).forEach((row) => reasons.set(row, SKIPPED.heading));
+  remarks(content).forEach((row) => reasons.set(row, SKIPPED.remark));
   titles(content).forEach((row) => reasons.set(row, SKIPPED.title));
   totalRow(content).forEach((row) => reasons.set(row, SKIPPED.total));
   return rows.map((row) => (reasons.has(row) ? { ...row, skip: reasons.get(row) } : row));

@@ -1,3 +1,4 @@
+import { blockShape } from './block-shape';
 import { isTableRule } from './header';
 import { SKIPPED } from './headings';
 import { plainText } from './markup';
@@ -6,6 +7,8 @@ import { itemsOnLine, wordsInRun } from './runs';
 import { columnReading, EVERY_ENTRY, WHICH_COLUMN, type Shape } from './shape';
 import { splitGloss, splitReversed } from './split-gloss';
 import { areDefinitions, isHeadword, isPlainlyGloss, startsForeign, wordCount } from './text-kinds';
+
+const KEEP_PHRASES = { id: 'lines', label: 'Keep phrases' };
 
 /** The list read line by line, with no columns. */
 export function plainLines(rows: Row[]): Row[] {
@@ -103,6 +106,27 @@ function alternatingShape(rows: Row[], content: Row[]): Shape | null {
   return inBlocks && even.every(isHeadword) ? { layouts: [every, wordFirst, wordSecond], question } : null;
 }
 
+/** "crowded kalabalık": only the accents show that a translation follows each word. */
+function unseparatedShape(rows: Row[], texts: string[]): Shape | null {
+  const isBare = (text: string) => /^[A-Za-z'-]+ /.test(text) && splitGloss(text).note === '';
+  if (
+    texts.length < 3 ||
+    share(texts, isBare) < 0.8 ||
+    share(texts, (text) => / \S*[À-ſ]/.test(text)) < 0.2
+  ) {
+    return null;
+  }
+  const firstWords = () =>
+    rows.map((row) => (row.skip || !isBare(row.text) ? row : { ...row, text: row.text.replace(' ', '\t') }));
+  return {
+    layouts: [
+      { id: 'first-word', label: 'First word only', rows: firstWords },
+      { ...KEEP_PHRASES, rows: () => rows },
+    ],
+    question: 'Is each line a word with its translation, or one phrase?',
+  };
+}
+
 /** Words with only spaces between them look just like a phrase. */
 function spacedShape(rows: Row[], texts: string[]): Shape | null {
   const isSpaced = (text: string) => text.includes(' ') && text.split(/ +/, 200).every(isHeadword);
@@ -118,7 +142,7 @@ function spacedShape(rows: Row[], texts: string[]): Shape | null {
     share(texts, (text) => isSpaced(text) && wordCount(text) >= (texts.length === 1 ? 3 : 6)) > 0.5;
   return {
     layouts: [
-      { id: 'lines', label: 'Keep phrases', rows: () => rows },
+      { ...KEEP_PHRASES, rows: () => rows },
       { id: 'spaces', label: 'Split on spaces', rows: split },
     ],
     question: doubtful ? 'Is each line one phrase, or several words?' : null,
@@ -131,8 +155,10 @@ export function lineShape(source: Row[]): Shape {
   const content = sample(rows.filter((row) => !row.skip));
   const texts = content.map((row) => row.text);
   return (
+    blockShape(rows) ??
     alternatingShape(rows, content) ??
     twoSidedShape(rows, texts) ??
+    unseparatedShape(rows, texts) ??
     spacedShape(rows, texts) ?? { layouts: [{ ...EVERY_ENTRY, rows: () => rows }], question: null }
   );
 }

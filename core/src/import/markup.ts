@@ -13,11 +13,11 @@ const QUOTED = /^["“«「]([^"“”«»「」]+)["”»」]$|^['‘](.*[A-Za-
 const DIGITS = '[0-9０-９]{1,5}';
 const NUMBER = [
   `[(（[【]${DIGITS}[)）\\]】]\\.?`,
-  `(?:#|[Nn]o\\. ?)?${DIGITS}(?:\\.${DIGITS}){0,2}(?: ?[.)．）、:：](?![0-9])|/ | ?[-–—] |(?=\\s))`,
+  `(?:#|[Nn]o\\. ?)?${DIGITS}(?:\\.${DIGITS}){0,2}(?: ?[.)．）、:：](?![0-9])|/(?: |(?=[A-Za-z]{3}))| ?[-–—] |(?=\\s))`,
   // Not n or v, which are parts of speech, nor "a." before another script, which marks an adjective.
   '\\(?(?:[a-mo-uw-z]|[ivx]{2,4})\\)(?=\\s)',
   '(?:[a-mo-uw-z]|i{2,3}|iv|vii|viii|ix)\\.(?=\\s[A-Za-z]+$)',
-  '[①-⒛❶-➓]',
+  '[①-⒛❶-➓]|(?:\\d\\ufe0f?\\u20e3){1,3}',
 ].join('|');
 const BULLET = [
   '\\[[ xX✓]?\\](?=\\s+[^\\s])',

@@ -4,10 +4,11 @@ import { headerOnlyShape, withFirstLineAsked } from './doubtful-names';
 import { judgeCandidates } from './entries';
 import { markFurniture, markNamePair } from './furniture';
 import { SKIPPED } from './headings';
+import { jsonRows } from './json-list';
 import { lineShape, plainLines } from './line-shape';
 import { withoutMarkup } from './markup';
 import { splitRows, type Row } from './rows';
-import type { Shape } from './shape';
+import { EVERY_ENTRY, type Shape } from './shape';
 import { sizeFault } from './size';
 import { findTable } from './table';
 import { tableShape } from './table-shape';
@@ -23,7 +24,12 @@ function findTitle([first]: ListEntry[]): string | null {
   return title.length > 1 && !title.includes('\ufffd') ? title.slice(0, MAX_LIST_NAME_LENGTH).trim() : null;
 }
 
-function findShape(rows: Row[]): Shape {
+function findShape(lines: Row[]): Shape {
+  const items = jsonRows(lines);
+  if (items) {
+    return { layouts: [{ ...EVERY_ENTRY, rows: () => items }], question: null };
+  }
+  const rows = markFurniture(lines);
   const table = findTable(rows);
   const columns = table && (headerOnlyShape(table) ?? tableShape(table, () => plainLines(rows)));
   return columns ?? withFirstLineAsked(lineShape(markNamePair(rows)), rows);
@@ -43,7 +49,7 @@ export function parseList(text: string, reading?: string): ParsedList {
     const entries = judgeCandidates(verbatimCandidates(rows));
     return { entries, readings: [], reading: null, question: null, title: null };
   }
-  const { layouts, question } = findShape(markFurniture(rows));
+  const { layouts, question } = findShape(rows);
   const layout = layouts.find(({ id }) => id === reading) ?? layouts[0];
   const entries = judgeCandidates(findCandidates(layout.rows()));
   const ambiguous = layouts.length > 1;

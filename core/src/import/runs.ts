@@ -5,6 +5,8 @@ import { FOREIGN_LETTER, isHeadword, isPlainlyGloss } from './text-kinds';
 const RUN_SEPARATOR = /[,;，；、•]| · /;
 const NEXT_NUMBER = /\s(?=\d{1,4}[.)、] ?[A-Za-z])/;
 const END_OF_FOREIGN_GLOSS = new RegExp(`([${FOREIGN_LETTER}][)）]?)[\\s,;，；、]{1,4}(?=[A-Za-z]{3})`, 'g');
+/** The "and" and the full stop of "oak, elm, and ash." */
+const SERIES_END = /^ and (?!so |then|yet|all)|(?<=[a-z]{3})(?<!\b(?:sth|etc))[.。]$/g;
 const MOST_WORDS_SHARING_A_NOTE = 3;
 
 /** "1. oak 2. elm 3. ash" */
@@ -34,9 +36,15 @@ function translatedItems(text: string): string[] | null {
   return items.length > 1 && items.every(isPair) ? items : null;
 }
 
-/** The items of a line that holds several, each with its own number or translation. */
+/** "oak / elm / ash / fir". Fewer are likelier to be the forms of one word. */
+function slashedItems(text: string): string[] | null {
+  const items = text.split(' / ');
+  return items.length > 3 && items.every(isHeadword) ? items : null;
+}
+
+/** The items of a line that holds several, parted by something other than commas. */
 export function itemsOnLine(source: string, text: string): string[] {
-  return numberedItems(source) ?? translatedItems(text) ?? [text];
+  return numberedItems(source) ?? translatedItems(text) ?? slashedItems(text) ?? [text];
 }
 
 /** The words of a run such as "oak, elm (tree); ash". A closing note covers a few words, or else the last. */
@@ -49,7 +57,8 @@ export function wordsInRun({ head, note }: Split): Split[] {
     return [{ head, note }];
   }
   return parts.map((part, index) => {
-    const own = splitGloss(plainText(part));
+    const closesSeries = index > 1 && index === parts.length - 1;
+    const own = splitGloss(plainText(closesSeries ? part.replace(SERIES_END, '') : part));
     const covered = parts.length <= MOST_WORDS_SHARING_A_NOTE || index === parts.length - 1;
     return { head: own.head, note: covered ? `${own.note} ${note}` : own.note };
   });

@@ -23,6 +23,7 @@ const GLOSS_STARTS = [
   ` (?:n|v|vt|vi|adj|adv)(?:[/&,] ?[a-z]{1,4}\\.?){0,3}(?= *(?:$|[^ A-Za-z'’-]|- ))`,
   `[(（] ?(?:${POS_LABEL}) ?[)）](?![,;] ?[A-Za-z]{3})`,
   `  (?:${POS_NAME})(?![A-Za-z'’-])`,
+  ' phr\\.? ?v(?![A-Za-z])',
   ` (?:ad|prep|conj|pron)(?=[${UNSPACED_SCRIPT}])`,
   // The number of a homograph: "bear 2 [beə]".
   `(?<=[a-z]{2})(?: ?[1-5]|[¹²³⁴])(?= {0,2}[[/]| {1,2}${DOTTED_POS})`,
@@ -30,11 +31,14 @@ const GLOSS_STARTS = [
   `[(（](?![A-Za-z'’./ ]{1,24}[)）])`,
   ` [(（][^()（）]{1,24}[)）](?! ?[A-Za-z]| ?[,;，；、] ?[A-Za-z]| [(（][a-z]{1,9}[)）] [a-z]{2,9} )`,
   ` [(（][^()（）]{1,24}[)）](?= ?${DOTTED_POS}|(?: [A-Za-z,'-]{1,20}){4})`,
-  '[(（][A-Za-z ]{5,24}[)）](?! ?[A-Za-z])',
+  '[(（][A-Za-z ]{5,24}[)）](?! ?[A-Za-z]|[,;] ?[A-Za-z]{2,20}(?: [a-z]{2,20})? ?[(（])',
+  // A picture before a meaning. One that ends the line more often decorates a title.
+  ' [\\ud83c-\\ud83e][^ ]{1,12} (?=[A-Za-z])',
   // Another script.
   `[${UNSPACED_SCRIPT}]`,
   `[ ,;](?=[^\\s,;/()[${UNSPACED_SCRIPT}:=—–-]{0,12}(?![${UNSPACED_SCRIPT}])[${FOREIGN_LETTER}])`,
-  ` [.…]{1,6}(?=[${UNSPACED_SCRIPT}])`,
+  `(?: [.…]{1,6}| ?[…~〜～])(?=[${UNSPACED_SCRIPT}])`,
+  `[-–](?=[${FOREIGN_LETTER}])`,
   ` \\d{1,4}[.)]? ?(?=[${UNSPACED_SCRIPT}])`,
 ];
 

@@ -40,7 +40,7 @@ function readCells(row: TableRow, starts: number[], ignored: Set<number>): Row[]
       const rowNumber =
         (index < start || index + 1 === starts[order + 1]) &&
         /^[\d\W]{0,6}$/.test(cell) &&
-        !/[\u0370-\ud7ff]/.test(cell);
+        !/\p{L}/u.test(cell);
       return index !== start && !ignored.has(index) && !rowNumber;
     });
     const beside = others

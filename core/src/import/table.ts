@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { namesEnglish } from './header';
 import { plainText } from './markup';
 import { sample, share, type Row } from './rows';
 import { splitGloss } from './split-gloss';
@@ -58,6 +59,11 @@ function commonDelimiter(rows: Row[]): string | undefined {
   if (share(lines, (line) => line.trim().includes('\t')) >= needed('\t')) {
     return '\t';
   }
+  // A program's rows all have the same width, whatever their first cells hold.
+  const width = (line = '') => line.slice(0, 400).split(/,(?! )/).length;
+  if (lines.length > 2 && width(lines[0]) > 3 && lines.every((line) => width(line) === width(lines[0]))) {
+    return ',';
+  }
   const firsts = lines.map(firstDelimiter);
   const shareOf = (delimiter: string) => share(firsts, (first) => first === delimiter);
   const [best = ','] = ['|', ';', ',', '，', GAP].sort((a, b) => shareOf(b) - shareOf(a));
@@ -99,6 +105,20 @@ function readRecord(
   return { cells: row.source.split(delimiter), span: 1 };
 }
 
+/** A translator's history names two languages in each row, either way round. Here the English always comes first. */
+function withoutLanguages(records: TableRow[]): TableRow[] | null {
+  const englishAt = ({ cells }: TableRow) =>
+    cells.length === 4 ? cells.slice(0, 2).findIndex(namesEnglish) : -1;
+  const rows = sample(records).filter((row) => !row.skip);
+  if (rows.length < 2 || share(rows, (row) => englishAt(row) >= 0) < 0.75) {
+    return null;
+  }
+  return records.map((row) => {
+    const pair = row.cells.length === 4 ? row.cells.slice(2) : row.cells;
+    return { ...row, cells: englishAt(row) === 1 ? pair.reverse() : pair };
+  });
+}
+
 /** The list cut into cells, where most of its lines share a delimiter. */
 export function findTable(rows: Row[]): Table | null {
   const declared = declaredDelimiter(rows);
@@ -125,5 +145,6 @@ export function findTable(rows: Row[]): Table | null {
     });
     next = index + span;
   });
-  return { delimiter, declared: declared !== undefined, rows: records };
+  const pairs = withoutLanguages(records);
+  return { delimiter, declared: declared !== undefined || pairs !== null, rows: pairs ?? records };
 }

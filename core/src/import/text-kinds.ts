@@ -19,7 +19,7 @@ const FOREIGN = new RegExp(`[${FOREIGN_LETTER}]`);
 const STARTS_FOREIGN = new RegExp(`^(?:[(（][A-Za-z]{2,20}[)）])?[^A-Za-z]{0,12}[${FOREIGN_LETTER}]`);
 const LABEL = new RegExp(`^\\(?(?:${POS_LABEL}|[ABC][12]\\+?)\\)?$`, 'i');
 const OPENS_WITH_GRAMMAR = new RegExp(
-  `^(?:(?:${POS_ABBREVIATION})\\.(?![a-z]\\.)|\\((?:${POS_LABEL})\\)|(?:UK |US |BrE |AmE )?(?:\\[[^\\]]{1,80}\\]|/[^/]{1,80}/))`,
+  `^(?:(?:${POS_ABBREVIATION})\\.(?![a-z]\\.)|\\((?:${POS_LABEL})\\)|(?:(?:UK|US|BrE|AmE) {1,2})?(?:\\[[^\\]]{1,80}\\]|/[^/]{1,80}/))`,
 );
 
 // Far past any headword. Unicode normalisation takes quadratic time on a run of combining marks.
