@@ -5,7 +5,8 @@ import { markWrapping } from './messages';
 import { rewritten, sample, share, type Row } from './rows';
 import { splitGloss } from './split-gloss';
 
-const LABELLED_RUN = /^([^:：;\t]{1,120})[:：] ?([a-z][a-z' -]{0,49}(?:\([^()]{1,40}\))?[,;，、] ?[a-z].*)$/;
+const LABELLED_RUN =
+  /^([^:：;\t]{1,120})[:：] ?([a-z][a-z' -]{0,49}(?:\([^()]{1,40}\)|[-–—=] [^,;]{1,40})?[,;，、] ?[a-z].*)$/;
 const NAMES_A_LIST = /^(?:[A-Z][a-z']{1,12} (?:words|vocabulary|vocab)|Words|Vocabulary|Vocab)$/;
 const SPEAKS_OF_WORDS =
   /(?:^| )(?:words|vocab(?:ulary)?|verbs|phrases|palabras|palavras|parole|mots|wörter|kelimeler|từ mới|слова)(?: |$)|单词|単語|단어/i;

@@ -42,6 +42,7 @@ const FURNITURE: [RegExp, string][] = [
   ],
   [/^[-–—=*~]{1,3} [A-Z] [-–—=*~]{1,3}$/, SKIPPED.heading],
   [/^\d{1,5} (?:words|terms|cards)$|^Terms in this set \(\d{1,5}\)$/, SKIPPED.title],
+  [/^\d{1,2}:\d\d.{1,80}:$/, SKIPPED.remark],
   [/^第.{1,6}[单單课課章天周组部节]/, SKIPPED.heading],
 ];
 
@@ -118,11 +119,22 @@ function titles(rows: Row[]): Row[] {
   return rows.slice(0, Math.max(first, 0));
 }
 
-/** A capitalised line that is all in bold, among words that have meanings beside them. */
-function boldHeadings(rows: Row[]): Row[] {
+/** Among words with meanings, a capitalised line with none that alone is bold, or alone opens with a picture. */
+function decoratedHeadings(rows: Row[]): Row[] {
   const isBold = ({ source }: Row) => /^[^\w*-]{0,6}\*\*[A-Z][^*]{1,60}\*\*$/.test(source.trim());
+  const hasPicture = ({ source }: Row) => /^[\ud83c-\ud83e]/.test(source);
   const others = sample(rows).filter((row) => !isBold(row));
-  return rows.filter((row) => !row.beside && isBold(row) && standsOut(row.text, others));
+  const picturesAreRare = share(others, (row) => hasPicture(row) && splitGloss(row.text).note !== '') === 0;
+  const opensGroup = (row: Row, index: number) => (rows[index - 1]?.line ?? -1) < row.line - 1;
+  return rows.filter(
+    (row, index) =>
+      !row.beside &&
+      ((isBold(row) && standsOut(row.text, others)) ||
+        (picturesAreRare &&
+          hasPicture(row) &&
+          opensGroup(row, index) &&
+          /^[A-Z][A-Za-z &]*$/.test(row.text))),
+  );
 }
 
 /** Marks the titles and headings that only the rest of the list gives away. */
@@ -132,7 +144,7 @@ export function markHeadings(rows: Row[]): Row[] {
   const glossed = share(others, (row) => Boolean(row.beside || splitGloss(row.text).note)) >= 0.6;
   const reasons = new Map<Row, string>();
   letterHeadings(content, glossed).forEach((row) => reasons.set(row, SKIPPED.heading));
-  (glossed ? boldHeadings(content) : []).forEach((row) => reasons.set(row, SKIPPED.heading));
+  (glossed ? decoratedHeadings(content) : []).forEach((row) => reasons.set(row, SKIPPED.heading));
   remarks(content).forEach((row) => reasons.set(row, SKIPPED.remark));
   titles(content).forEach((row) => reasons.set(row, SKIPPED.title));
   totalRow(content).forEach((row) => reasons.set(row, SKIPPED.total));

@@ -82,6 +82,7 @@ function alternatingShape(rows: Row[], content: Row[]): Shape | null {
   }
   const define = (words: string[], meanings: string[]) =>
     areDefinitions(words, meanings) &&
+    share(meanings, (text) => /^[A-Za-z' ]{1,24} [-–—=] /.test(text)) < 0.5 &&
     share(
       words,
       (word, index) =>

@@ -12,6 +12,8 @@ const QUOTED = /^["“«「]([^"“”«»「」]+)["”»」]$|^['‘](.*[A-Za-
 
 const DIGITS = '[0-9０-９]{1,5}';
 const NUMBER = [
+  // A time in a video's description.
+  '\\d{1,2}(?::\\d\\d){1,2}(?= [A-Za-z]{3})',
   `[(（[【]${DIGITS}[)）\\]】]\\.?`,
   `(?:#|[Nn]o\\. ?)?${DIGITS}(?:\\.${DIGITS}){0,2}(?: ?[.)．）、:：](?![0-9])|/(?: |(?=[A-Za-z]{3}))| ?[-–—] |(?=\\s))`,
   // Not n or v, which are parts of speech, nor "a." before another script, which marks an adjective.

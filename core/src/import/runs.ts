@@ -7,6 +7,11 @@ const NEXT_NUMBER = /\s(?=\d{1,4}[.)、] ?[A-Za-z])/;
 const END_OF_FOREIGN_GLOSS = new RegExp(`([${FOREIGN_LETTER}][)）]?)[\\s,;，；、]{1,4}(?=[A-Za-z]{3})`, 'g');
 /** The "and" and the full stop of "oak, elm, and ash." */
 const SERIES_END = /^ and (?!so |then|yet|all)|(?<=[a-z]{3})(?<!\b(?:sth|etc))[.。]$/g;
+/** Only the full stop tells "oak, elm, ash and fir." from "bread, milk, salt and pepper". */
+const UNPUNCTUATED_AND = /(, \w{1,30}, \w{1,30}) and( \w{1,30}\.)$/;
+const PAIR_START = "[A-Za-z][A-Za-z' -]{0,40}?(?: [-–—] | ?= ?)";
+const OPENS_PAIR = new RegExp(`^${PAIR_START}`);
+const NEXT_PAIR = new RegExp(`[,;] (?=${PAIR_START})`);
 const MOST_WORDS_SHARING_A_NOTE = 3;
 
 /** "1. oak 2. elm 3. ash" */
@@ -36,6 +41,12 @@ function translatedItems(text: string): string[] | null {
   return items.length > 1 && items.every(isPair) ? items : null;
 }
 
+/** "oak - roble, elm - olmo, ash - fresno". A part with no dash is one more meaning of the word before it. */
+function pairedItems(text: string): string[] | null {
+  const items = text.split(NEXT_PAIR);
+  return items.length > 2 && items.every((item) => OPENS_PAIR.test(item)) ? items : null;
+}
+
 /** "oak / elm / ash / fir". Fewer are likelier to be the forms of one word. */
 function slashedItems(text: string): string[] | null {
   const items = text.split(' / ');
@@ -44,7 +55,7 @@ function slashedItems(text: string): string[] | null {
 
 /** The items of a line that holds several, parted by something other than commas. */
 export function itemsOnLine(source: string, text: string): string[] {
-  return numberedItems(source) ?? translatedItems(text) ?? slashedItems(text) ?? [text];
+  return numberedItems(source) ?? translatedItems(text) ?? pairedItems(text) ?? slashedItems(text) ?? [text];
 }
 
 /** The words of a run such as "oak, elm (tree); ash". A closing note covers a few words, or else the last. */
@@ -52,7 +63,10 @@ export function wordsInRun({ head, note }: Split): Split[] {
   if (!RUN_SEPARATOR.test(head)) {
     return [{ head, note }];
   }
-  const parts = head.split(RUN_SEPARATOR).filter((part) => part.trim() !== '');
+  const parts = head
+    .replace(UNPUNCTUATED_AND, '$1,$2')
+    .split(RUN_SEPARATOR)
+    .filter((part) => part.trim() !== '');
   if (parts.length === 0) {
     return [{ head, note }];
   }

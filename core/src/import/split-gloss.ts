@@ -13,14 +13,14 @@ const DOTTED_POS = `(?:${POS_ABBREVIATION}|modal v|link-v)[.．]`;
 const GLOSS_STARTS = [
   SEPARATOR,
   // Phonetics and labels in brackets or slashes.
-  '[[［【〔{《「]',
+  '[[［【〔{《「ⓐ-ⓩ]',
   ' <',
   ' /(?! )[^/]{1,80}/',
   `/(?=[^/]{0,40}[${FOREIGN_LETTER}æðŋ])[^/]{1,80}/`,
   ` /(?=[^/]{0,40}[${FOREIGN_LETTER}æðŋ])`,
   // Parts of speech. "modern art." and "at 9 a.m." hold none.
   ` (?!art\\.$|a\\.m\\.)${DOTTED_POS}`,
-  ` (?:n|v|vt|vi|adj|adv)(?:[/&,] ?[a-z]{1,4}\\.?){0,3}(?= *(?:$|[^ A-Za-z'’-]|- ))`,
+  ` (?:n|v|vt|vi|adj|adv|phr)(?:[/&,] ?[a-z]{1,4}\\.?){0,3}(?= *(?:$|[^ A-Za-z'’-]|- ))`,
   `[(（] ?(?:${POS_LABEL}) ?[)）](?![,;] ?[A-Za-z]{3})`,
   `  (?:${POS_NAME})(?![A-Za-z'’-])`,
   ' phr\\.? ?v(?![A-Za-z])',

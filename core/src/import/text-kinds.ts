@@ -13,7 +13,7 @@ export const POS_NAME =
   'conjunction|pronoun|interjection|exclamation|determiner|idiom|phrase|modal';
 const ONE_POS = `(?:${POS_NAME}|${POS_ABBREVIATION}|[CU]|np|vp|idm)\\.?`;
 /** One or several parts of speech: "n", "adj.", "n, v", "phr v". */
-export const POS_LABEL = `${ONE_POS}(?:[ ,/&+-]{1,3}${ONE_POS}){0,4}`;
+export const POS_LABEL = `${ONE_POS}(?:(?:[ ,/&+-]{1,3}|(?<=\\.))${ONE_POS}){0,4}`;
 
 const FOREIGN = new RegExp(`[${FOREIGN_LETTER}]`);
 const STARTS_FOREIGN = new RegExp(`^(?:[(（][A-Za-z]{2,20}[)）])?[^A-Za-z]{0,12}[${FOREIGN_LETTER}]`);
