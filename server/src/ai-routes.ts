@@ -8,6 +8,7 @@ import { cardFor, findEntry } from './enrichment/find-entry';
 import { libraryPaths, readCardFile } from './enrichment/library/card-file';
 import { Library } from './enrichment/library/library';
 import { LiveModel } from './enrichment/model/live-model';
+import { encodeReply } from './enrichment/reply';
 import { limitBody, readJson } from './http/json-body';
 import { createPhotoRoutes } from './photo/routes';
 import { comparePronunciation } from './pronunciation/compare';
@@ -43,7 +44,8 @@ export function createAiRoutes(settings: Settings, db: Database): AiRoutes {
   const routes = new Hono()
     .post('/ai/enrich', limitBody(MAX_BODY_BYTES), async (c) => {
       const { headwords, fresh } = await readJson(c, enrichRequestSchema);
-      return c.json({ words: await enricher.enrich(headwords, fresh) });
+      const reply = encodeReply(await enricher.enrich(headwords, fresh));
+      return c.body(reply, 200, { 'Content-Type': 'application/json' });
     })
     .post('/ai/pronunciation', limitBody(MAX_BODY_BYTES), async (c) => {
       const { transcript, phonetic } = await readJson(c, pronunciationRequestSchema);

@@ -11,19 +11,24 @@ import { logFailure } from '../log-failure';
 import { cardFor, type Entry, findEntry } from './find-entry';
 import type { Library } from './library/library';
 import type { LiveModel, Outcome } from './model/live-model';
+import { encodeWord } from './reply';
 import { suggestionsFor } from './suggestions';
-
-type Answer = Omit<EnrichedWord, 'headword'>;
 
 /** What can be said of a headword without the model. */
 interface Lookup {
   headword: string;
-  answer: Answer;
+  /** Under the headword as it was asked. */
+  answer: EnrichedWord;
   /** What the model would write a card for. Null for a misspelling, which must never get a meaning. */
   entry: Entry | null;
 }
 
-const UNKNOWN: Answer = { ...EMPTY_CARD, status: 'unknown', source: 'dictionary', suggestions: [] };
+const UNKNOWN: Omit<EnrichedWord, 'headword'> = {
+  ...EMPTY_CARD,
+  status: 'unknown',
+  source: 'dictionary',
+  suggestions: [],
+};
 const REMEMBERED_LOOKUPS = 30_000;
 const PREPARED_AT_ONCE = 50;
 
@@ -39,12 +44,13 @@ function blankEntry(key: string): Entry | null {
   };
 }
 
-function withOutcome({ headword, answer, entry }: Lookup, outcome: Outcome | undefined): Answer {
+function withOutcome({ headword, answer, entry }: Lookup, outcome: Outcome | undefined): EnrichedWord {
   if (outcome === 'working') {
     return { ...answer, status: 'working', suggestions: [] };
   }
   if (entry && typeof outcome === 'object') {
-    return { ...cardFor(headword, entry, outcome), status: 'ready', source: 'model', suggestions: [] };
+    const card = cardFor(headword, entry, outcome);
+    return { headword: answer.headword, ...card, status: 'ready', source: 'model', suggestions: [] };
   }
   return answer;
 }
@@ -61,23 +67,20 @@ export class Enricher {
   }
 
   async enrich(headwords: string[], fresh = false): Promise<EnrichedWord[]> {
-    const lookups: [asked: string, Lookup][] = [];
+    const lookups: Lookup[] = [];
     for (const asked of headwords) {
-      lookups.push([asked, this.lookups.get(asked) ?? (await this.lookUp(asked))]);
+      lookups.push(this.lookups.get(asked) ?? (await this.lookUp(asked)));
     }
     const cardToWrite = ({ entry }: Lookup) =>
       entry && (fresh || entry.source !== 'library') ? entry.card : null;
     const outcomes = await this.model?.ask(
       lookups
-        .flatMap(([, lookup]) => cardToWrite(lookup) ?? [])
+        .flatMap((lookup) => cardToWrite(lookup) ?? [])
         .map((card) => ({ headword: headwordKey(card.headword), senses: card.definitions, fresh })),
     );
-    return lookups.map(([asked, lookup]) => {
+    return lookups.map((lookup) => {
       const card = cardToWrite(lookup);
-      return {
-        headword: asked,
-        ...withOutcome(lookup, card ? outcomes?.get(headwordKey(card.headword)) : undefined),
-      };
+      return withOutcome(lookup, card ? outcomes?.get(headwordKey(card.headword)) : undefined);
     });
   }
 
@@ -88,7 +91,7 @@ export class Enricher {
         await delay(0, undefined, { ref: false });
       }
       if (!this.lookups.has(key)) {
-        await this.lookUp(key);
+        encodeWord((await this.lookUp(key)).answer);
       }
     }
   }
@@ -96,7 +99,7 @@ export class Enricher {
   private async lookUp(asked: string): Promise<Lookup> {
     const headword = normaliseHeadword(asked);
     if (headwordFault(headword) !== null) {
-      return { headword, answer: UNKNOWN, entry: null };
+      return { headword, answer: { headword: asked, ...UNKNOWN }, entry: null };
     }
     const key = headwordKey(headword);
     // The dictionary and the spelling search take up to a few milliseconds a word, which others need not wait for.
@@ -108,12 +111,18 @@ export class Enricher {
       ? {
           headword,
           entry,
-          answer: { ...cardFor(headword, entry), status: 'ready', source: entry.source, suggestions: [] },
+          answer: {
+            headword: asked,
+            ...cardFor(headword, entry),
+            status: 'ready',
+            source: entry.source,
+            suggestions: [],
+          },
         }
       : {
           headword,
           entry: blankEntry(key),
-          answer: { ...UNKNOWN, suggestions: suggestionsFor(this.library, key) },
+          answer: { headword: asked, ...UNKNOWN, suggestions: suggestionsFor(this.library, key) },
         };
     this.lookups.set(asked, lookup);
     return lookup;
