@@ -135,6 +135,15 @@ test.each([
   ['record', 'verb', 'rəˈkɔrd'],
   ['separate', 'verb', 'ˈsɛpəˌreɪt'],
   ['analyse', 'verb', 'ˈænəˌlaɪz'],
+  ['catwalk', 'noun', 'ˈkætˌwɑk'],
+  ['woodwork', 'noun', 'ˈwʊdˌwɝk'],
+  ['shipyard', 'noun', 'ˈʃɪpˌjɑrd'],
+  ['cleanup', 'noun', 'ˈklinˌʌp'],
+  ['bootstrap', 'noun', 'ˈbutˌstræp'],
+  ['dislike', 'verb', 'dɪsˈlaɪk'],
+  ['mistake', 'noun', 'mɪˈsteɪk'],
+  ['portray', 'verb', 'pɔrˈtreɪ'],
+  ['impair', 'verb', 'ˌɪmˈpɛr'],
   ['xqzzy', 'noun', null],
 ])('%s as a %s is said %s', (word, wordClass, ipa) => {
   expect(pronounce(word, wordClass)).toBe(ipa);

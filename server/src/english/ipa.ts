@@ -27,15 +27,13 @@ function onsetLength(consonants: string[]): number {
   return cluster ?? (consonants.length > 0 && consonants.at(-1) !== 'ŋ' ? 1 : 0);
 }
 
-/** One word of CMUdict's ARPAbet as IPA, with each stress mark before the longest onset. */
-export function arpabetToIpa(arpabet: string): string {
-  const phones = arpabet
-    // The r of "arrive" begins the stressed syllable.
+/** Each stress mark goes before the longest onset. */
+function partToIpa(part: string[], marksStress: boolean): string {
+  // The r of "arrive" begins the stressed syllable.
+  const phones = part
+    .join(' ')
     .replace(/ER0 (?=\w\w[12])/g, 'AH0 R ')
-    // CMUdict gives a stray secondary stress to some final -y.
-    .replace(/(?<=1.*)IY2$/, 'IY0')
     .split(' ');
-  const marksStress = phones.filter(isVowel).length > 1;
   let ipa = '';
   let consonants: string[] = [];
   for (const phone of phones) {
@@ -49,6 +47,15 @@ export function arpabetToIpa(arpabet: string): string {
     consonants = [];
   }
   return ipa + consonants.join('');
+}
+
+/** One word of CMUdict's ARPAbet as IPA. No syllable reaches across `join`, where a compound's second part begins. */
+export function arpabetToIpa(arpabet: string, join: number | null = null): string {
+  // CMUdict gives a stray secondary stress to some final -y.
+  const phones = arpabet.replace(/(?<=1.*)IY2$/, 'IY0').split(' ');
+  const marksStress = phones.filter(isVowel).length > 1;
+  const parts = join === null ? [phones] : [phones.slice(0, join), phones.slice(join)];
+  return parts.map((part) => partToIpa(part, marksStress)).join('');
 }
 
 /** Why text is not IPA in the library's notation, or null when it is. */

@@ -1,5 +1,6 @@
 import type { PartOfSpeech } from '@vocab/core/card';
 
+import { joinOf } from './compounds';
 import { arpabetAs } from './heteronyms';
 import type { Ending } from './inflections';
 import { arpabetToIpa } from './ipa';
@@ -37,30 +38,23 @@ export function wordClassOf(partOfSpeech: PartOfSpeech | null): WordClass | null
   }
 }
 
-function arpabetOfWord(word: string, wordClass: WordClass | null): string | undefined {
-  return (
+function ipaOfWord(word: string, wordClass: WordClass | null): string | null {
+  const arpabet =
     SAID_DIFFERENTLY.get(word) ??
     arpabetAs(SPOKEN_AS.get(word) ?? word, wordClass) ??
-    arpabetAs(americanSpelling(word), wordClass)
-  );
+    arpabetAs(americanSpelling(word), wordClass);
+  return arpabet === undefined ? null : arpabetToIpa(arpabet, joinOf(word, arpabet));
 }
 
 /** US IPA without slashes, or null where CMUdict lacks a word: no IPA is better than a guess. */
 export function pronounce(text: string, wordClass: WordClass | null): string | null {
-  const whole = arpabetOfWord(withoutAccents(text).toLowerCase(), wordClass);
-  if (whole !== undefined) {
-    return arpabetToIpa(whole);
+  const whole = ipaOfWord(withoutAccents(text).toLowerCase(), wordClass);
+  if (whole !== null) {
+    return whole;
   }
-  const sounds: string[] = [];
-  for (const [index, word] of wordsOf(text).entries()) {
-    // After its first word, a phrase holds nouns far more often than verbs: "make use of".
-    const arpabet = arpabetOfWord(word, index === 0 ? wordClass : 'noun');
-    if (arpabet === undefined) {
-      return null;
-    }
-    sounds.push(arpabetToIpa(arpabet));
-  }
-  return sounds.join(' ') || null;
+  // After its first word, a phrase holds nouns far more often than verbs: "make use of".
+  const sounds = wordsOf(text).map((word, index) => ipaOfWord(word, index === 0 ? wordClass : 'noun'));
+  return sounds.includes(null) ? null : sounds.join(' ') || null;
 }
 
 /** The sound of a regular form, from the sound of its base. */
