@@ -23,3 +23,9 @@ test.each([
 test("a word outside CMUdict is heard through its card's IPA", () => {
   expect(missed('echolocate', '/ˌɛkoʊˈloʊkeɪt/', () => '/ˌɛkoʊˈloʊkeɪt/')).toEqual([]);
 });
+
+test('no sound is called missed on the strength of a word whose pronunciation is unknown', () => {
+  const compare = (transcript) => comparePronunciation(transcript, '/rɪˈlʌktənt/', () => null);
+  expect(compare('relaxant')).toEqual([]);
+  expect(compare('relaxant, reluctant').map(({ ok }) => ok)).toEqual(Array(9).fill(true));
+});

@@ -28,8 +28,8 @@ async function phonemesFor({ card }: Word, transcript: string): Promise<Attempt[
     return null;
   }
   // Whatever goes wrong here costs the learner only the flags.
-  const flags = await askForPhonemes(fitTranscript(spokenWords(transcript)), card.phonetic).catch(() => []);
-  return flags.length > 0 && attemptSchema.shape.phonemes.safeParse(flags).success ? flags : null;
+  const flags = await askForPhonemes(fitTranscript(spokenWords(transcript)), card.phonetic).catch(() => null);
+  return attemptSchema.shape.phonemes.safeParse(flags).success ? flags : null;
 }
 
 /** The flags are fetched first, because sync relies on an attempt never changing once it is stored. */

@@ -195,6 +195,13 @@ test('Pro sees each sound, and keeps the score whatever the server does', async 
   expect(attempts.map(({ phonemes }) => phonemes)).toEqual([null, null, null, null, PHONEMES]);
 });
 
+test('a transcript whose sounds are unknown is not blamed on the network', async () => {
+  await openPractice('three', proForADay());
+  server.reply = () => ({ data: { phonemes: [] } });
+  await speak('threnody');
+  expect(await screen.findByText(/doesn’t have the sounds/)).toBeOnTheScreen();
+});
+
 test('a word deleted while its sounds are fetched leaves no attempt', async () => {
   const word = await openPractice('three', proForADay());
   server.reply = () => deleteWord(word.id).then(offline);

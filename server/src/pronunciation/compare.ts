@@ -10,13 +10,16 @@ const MAX_SEARCHED_WORDS = 10;
 
 /** Each way to say a word of the transcript. `cardIpa` supplies the words that CMUdict lacks. */
 function soundsOf(word: string, cardIpa: (word: string) => string | null): string[][] {
-  const listed = [...arpabetOf(word), ...arpabetOf(americanSpelling(word))].map(arpabetToIpa);
+  const listed = [...arpabetOf(word), ...arpabetOf(americanSpelling(word))].map((arpabet) =>
+    arpabetToIpa(arpabet),
+  );
   return [...new Set([...listed, cardIpa(word) ?? []].flat())].map(phonemesOf);
 }
 
 /**
  * Flags each phoneme of `phonetic` by whether the transcript has it. A transcript can't show which way a word such
- * as "read" was said, so each word is given the pronunciation that fits best.
+ * as "read" was said, so each word is given the pronunciation that fits best. There are no flags where a sound that
+ * seems missed may have been in a word whose pronunciation is unknown.
  */
 export function comparePronunciation(
   transcript: string,
@@ -36,5 +39,7 @@ export function comparePronunciation(
       }
     }
   }
-  return alignPhonemes(expected, heard.flat());
+  const flags = alignPhonemes(expected, heard.flat());
+  const isDoubtful = choices.some((sounds) => sounds.length === 0) && flags.some(({ ok }) => !ok);
+  return isDoubtful ? [] : flags;
 }

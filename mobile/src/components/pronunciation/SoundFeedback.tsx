@@ -24,6 +24,15 @@ function Sound({ symbol, ok }: Phoneme) {
   );
 }
 
+function whyNoSounds({ card }: Word, { phonemes }: Attempt): string {
+  if (!card.phonetic) {
+    return 'This card has no phonetics to compare with. Edit the word to add them.';
+  }
+  return phonemes
+    ? 'The dictionary doesn’t have the sounds of the word that was heard. Try again.'
+    : 'Your score is saved, but this attempt has no feedback. Record again while you are online.';
+}
+
 export function SoundFeedback({ word, attempt }: { word: Word; attempt: Attempt }) {
   if (!useIsPro()) {
     return (
@@ -37,18 +46,14 @@ export function SoundFeedback({ word, attempt }: { word: Word; attempt: Attempt 
   }
   return (
     <Section title="Sound by sound">
-      {attempt.phonemes ? (
+      {attempt.phonemes?.length ? (
         <View className="flex-row flex-wrap gap-1.5">
           {attempt.phonemes.map((phoneme, index) => (
             <Sound key={index} {...phoneme} />
           ))}
         </View>
       ) : (
-        <Txt kind="small">
-          {word.card.phonetic
-            ? 'Your score is saved, but this attempt has no feedback. Record again while you are online.'
-            : 'This card has no phonetics to compare with. Edit the word to add them.'}
-        </Txt>
+        <Txt kind="small">{whyNoSounds(word, attempt)}</Txt>
       )}
     </Section>
   );
