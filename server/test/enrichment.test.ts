@@ -142,6 +142,7 @@ test.each([
   ['bootstrap', 'noun', 'ˈbutˌstræp'],
   ['dislike', 'verb', 'dɪsˈlaɪk'],
   ['mistake', 'noun', 'mɪˈsteɪk'],
+  ['disease', 'noun', 'dɪˈziz'],
   ['portray', 'verb', 'pɔrˈtreɪ'],
   ['impair', 'verb', 'ˌɪmˈpɛr'],
   ['xqzzy', 'noun', null],

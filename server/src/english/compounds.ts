@@ -1,8 +1,8 @@
 import { arpabetOf } from './cmudict';
 import { isSpelledRight } from './spelling';
 
-/** Before p, t or k, the s of dis- and mis- joins the next syllable all the same: display, mistake. */
-const PREFIX = /^(un|non|[dm]is(?![ptckq]))/;
+/** Before p, t or k, or said as z, the s of dis- and mis- joins the next syllable: mistake, disease. */
+const PREFIX = /^(un|non|[dm]is(?![ptckq]|ease|aster))/;
 const PART = /^([a-z]{3,}|in|on|up)$/;
 
 const unstressed = (arpabet: string) => arpabet.replace(/\d/g, '');
