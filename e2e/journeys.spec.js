@@ -122,6 +122,30 @@ test('a misspelling is fixed with one tap, and an edit stays until Regenerate', 
   await expect(page.getByText('My own hook')).toBeHidden();
 });
 
+test('a misspelling can be fixed in the middle of a review', async ({ page }) => {
+  await importWords(page, 'bananna');
+  await tap(page, 'Learn new from this list');
+  await tap(page, 'Show answer');
+  await tap(page, 'Use “banana”');
+  await expect(page.getByTestId('headword')).toHaveText('banana');
+  await expect(visibleText(page, 'Mnemonic')).toBeVisible();
+  await tap(page, 'Knew it');
+  await expect(page.getByText('Round complete')).toBeVisible();
+});
+
+test('a long headword stays on one line on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const words = ['accommodation', 'commonwealth', 'counterproductive', 'telecommunications'];
+  await importWords(page, words.join('\n'));
+  await tap(page, 'Learn new from this list');
+  for (const word of words) {
+    const headword = page.getByTestId('headword').filter({ hasText: word });
+    const heightInEms = (text) => text.clientHeight / parseFloat(getComputedStyle(text).fontSize);
+    expect(await headword.evaluate(heightInEms), word).toBeLessThan(2);
+    await answer(page, 'Knew it');
+  }
+});
+
 test('a backup brings everything back after Delete all data', async ({ page }) => {
   await onboard(page);
   await importWords(page, 'apple, banana');

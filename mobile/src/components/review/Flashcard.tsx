@@ -1,11 +1,10 @@
 import type { Word } from '@vocab/core/records';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { cardStatusText } from '@/components/word/card-status';
 import { CardBack } from '@/components/word/CardBack';
+import { CardNotice } from '@/components/word/CardNotice';
 import { Headword } from '@/components/word/Headword';
 import { Steps } from '@/components/word/Steps';
 import { useWord } from '@/hooks/use-word';
@@ -23,7 +22,6 @@ export function Flashcard({ dealt, revealed, justMastered }: Props) {
   // The card may have been written or edited since the round began.
   const stored = useWord(dealt.id).data;
   const word = stored?.id === dealt.id ? stored : dealt;
-  const status = word.card.definitions.length === 0 && cardStatusText(word);
   return (
     <Page>
       <Steps progress={dealt} />
@@ -38,7 +36,7 @@ export function Flashcard({ dealt, revealed, justMastered }: Props) {
           </Txt>
         )}
       </View>
-      {revealed && !!status && <Notice text={status} />}
+      {revealed && word.card.definitions.length === 0 && <CardNotice word={word} />}
       {revealed && <CardBack word={word} />}
     </Page>
   );

@@ -30,9 +30,10 @@ interface RowProps {
 
 export function Row({ icon, label, detail, danger, children }: RowProps) {
   return (
-    <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-1.5">
+    // With large text, a wide control moves under the label and leaves its words whole.
+    <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 px-3.5 py-1.5">
       {icon && <Icon name={icon} size={18} colour={danger ? 'danger' : 'caption'} />}
-      <View className="flex-1 gap-0.5">
+      <View className="min-w-24 flex-1 gap-0.5">
         <Txt kind="row" tone={danger ? 'danger' : 'heading'}>
           {label}
         </Txt>

@@ -19,7 +19,7 @@ interface Props {
 export function Tile({ value, unit = '', caption, tone, testID }: Props) {
   return (
     <View className="flex-1 items-center gap-0.5 rounded-card bg-card px-1 py-4">
-      <Txt kind="figure" tone={tone} testID={testID} maxFontSizeMultiplier={1.4}>
+      <Txt kind="figure" tone={tone} testID={testID} maxFontSizeMultiplier={1.2}>
         {value === null ? '–' : `${value}${unit}`}
       </Txt>
       <Txt kind="caption" className="text-center">

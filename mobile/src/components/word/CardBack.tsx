@@ -1,18 +1,11 @@
-import { splitDefinition, type PartOfSpeech } from '@vocab/core/card';
+import { splitDefinition } from '@vocab/core/card';
 import type { Word } from '@vocab/core/records';
 import { View } from 'react-native';
 
 import { Panel } from '@/components/ui/Panel';
-import { Txt, type Tone } from '@/components/ui/Txt';
+import { Txt } from '@/components/ui/Txt';
 
-const TONES: Partial<Record<PartOfSpeech, Tone>> = {
-  noun: 'link',
-  verb: 'success',
-  'phrasal verb': 'success',
-  'modal verb': 'success',
-  adjective: 'warning',
-  adverb: 'violet',
-};
+import { WordClass } from './WordClass';
 
 function Example({ text }: { text: string }) {
   return <Txt tone="support" className="italic">{`“${text}”`}</Txt>;
@@ -22,11 +15,7 @@ function Sense({ definition, example }: { definition: string; example?: string }
   const { partOfSpeech, meaning } = splitDefinition(definition);
   return (
     <View className="gap-1">
-      {partOfSpeech && (
-        <Txt kind="action" tone={TONES[partOfSpeech] ?? 'support'} className="italic">
-          {partOfSpeech}
-        </Txt>
-      )}
+      {partOfSpeech && <WordClass name={partOfSpeech} />}
       <Txt kind="meaning">{meaning}</Txt>
       {example !== undefined && <Example text={example} />}
     </View>

@@ -1,23 +1,38 @@
 import type { Word } from '@vocab/core/records';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 
 import { Phonetic } from './Phonetic';
 import { PlayButton } from './PlayButton';
 
-const LONGEST_AT_FULL_SIZE = 13;
+const SIZE = { usual: 34, least: 18, most: 50 };
+/** Of a bold word of wide letters, such as "accommodate", as a share of the font size. */
+const LETTER_WIDTH = 0.64;
+/** A browser's column is no wider than this. */
+const WIDEST_PAGE = 480;
+const MARGINS = 64;
+
+/** The size that the learner asked for, or less where a word would break across lines and look misspelt. */
+function useFittingSize(headword: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const letters = Math.max(...headword.split(/[ -]/).map((part) => part.length));
+  const fitting = (Math.min(width, WIDEST_PAGE) - MARGINS) / (letters * LETTER_WIDTH);
+  return Math.floor(Math.max(SIZE.least, Math.min(SIZE.usual * fontScale, SIZE.most, fitting)));
+}
 
 /** The front of a card: the word and its sound, and nothing that tells its meaning. */
 export function Headword({ word: { headword, card } }: { word: Word }) {
+  const fontSize = useFittingSize(headword);
   return (
     <View className="items-center">
       <Txt
-        kind={headword.length > LONGEST_AT_FULL_SIZE ? 'figure' : 'display'}
+        kind="display"
         role="heading"
         aria-level={2}
         testID="headword"
-        maxFontSizeMultiplier={1.5}
+        allowFontScaling={false}
+        style={{ fontSize }}
         className="max-w-full text-center"
       >
         {headword}

@@ -1,3 +1,4 @@
+import { splitDefinition } from '@vocab/core/card';
 import type { Word } from '@vocab/core/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { cardStatusText } from './card-status';
 import { CardFixes } from './CardFixes';
 import { Phonetic } from './Phonetic';
 import { StageBadge } from './StageBadge';
+import { WordClass } from './WordClass';
 
 interface Props {
   word: Word;
@@ -20,7 +22,7 @@ interface Props {
 }
 
 export function WordRow({ word, remark, action }: Props) {
-  const meaning = word.card.definitions[0] ?? word.note;
+  const { partOfSpeech, meaning } = splitDefinition(word.card.definitions[0] ?? word.note ?? '');
   const status = word.enrichStatus === 'pending' ? 'Card pending' : cardStatusText(word);
   return (
     <View testID="word-row" className="rounded-card bg-card">
@@ -38,7 +40,12 @@ export function WordRow({ word, remark, action }: Props) {
             </View>
             <StageBadge stage={word.stage} />
           </View>
-          {!!meaning && <Txt numberOfLines={2}>{meaning}</Txt>}
+          {!!meaning && (
+            <Txt numberOfLines={2}>
+              {partOfSpeech && <WordClass name={partOfSpeech} />}
+              {partOfSpeech ? ` ${meaning}` : meaning}
+            </Txt>
+          )}
           {!!status && (
             <Txt kind="small" tone={word.enrichStatus === 'failed' ? 'danger' : 'caption'}>
               {status}

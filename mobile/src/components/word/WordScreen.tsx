@@ -7,14 +7,12 @@ import { TextButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { useWord } from '@/hooks/use-word';
 
-import { cardStatusText } from './card-status';
 import { CardBack } from './CardBack';
-import { CardFixes } from './CardFixes';
+import { CardNotice } from './CardNotice';
 import { Headword } from './Headword';
 import { WordActions } from './WordActions';
 import { WordEditor } from './WordEditor';
@@ -28,18 +26,13 @@ const SOURCES: Record<CardSource, string> = {
 };
 
 function Details({ word }: { word: Word }) {
-  const status = cardStatusText(word);
   const origin = [word.source && SOURCES[word.source], word.edited.length > 0 && 'Edited by you.'].filter(
     Boolean,
   );
   return (
     <>
       <Headword word={word} />
-      {status && (
-        <Notice text={status} problem={word.enrichStatus === 'failed'}>
-          <CardFixes word={word} />
-        </Notice>
-      )}
+      <CardNotice word={word} />
       <CardBack word={word} />
       {origin.length > 0 && <Txt kind="caption">{origin.join(' ')}</Txt>}
       <WordProgress word={word} />
