@@ -13,7 +13,9 @@ const lines = [
   line('May', 'noun'),
   line('may', 'modal verb'),
   ...['go', 'hop', 'hope', 'analyze', 'receive', 'see', 'write'].map((word) => line(word, 'verb')),
-  ...['child', 'color', 'cafe', 'email', 'workout', 'saw', 'polar bear'].map((word) => line(word, 'noun')),
+  ...['child', 'woman', 'gentleman', 'color', 'cafe', 'email', 'workout', 'saw', 'polar bear'].map((word) =>
+    line(word, 'noun'),
+  ),
   line('aware', 'adjective'),
   line('give up', 'phrasal verb'),
   line("make up one's mind", 'phrase'),
@@ -41,6 +43,8 @@ describe('the library', () => {
     ['gone', 'past participle of go', '/ɡɔn/'],
     ['hoping', '-ing form of hope', '/ˈhoʊpɪŋ/'],
     ['children', 'plural of child', '/ˈtʃɪldrən/'],
+    ['women', 'plural of woman', '/ˈwɪmən/'],
+    ['gentlemen', 'plural of gentleman', '/ˈdʒɛntəlmɪn/'],
     ['colour', 'British spelling of color', '/ˈkʌlɚ/'],
     ['analysed', 'past tense of analyze', '/ˈænəˌlaɪzd/'],
     ['echolocated', 'past tense of echolocate', '/ˌɛkoʊˈloʊkeɪtɪd/'],
@@ -72,6 +76,7 @@ describe('an unknown word', () => {
     ['recieve', 'receive'],
     ['definately', 'definitely'],
     ['occured', 'occurred'],
+    ['zeolitte', 'zeolite'],
   ])('%s gets %s, and no meaning', async (headword, spelling) => {
     const word = await ask(headword);
     expect(word).toMatchObject({ status: 'unknown', definitions: [] });
@@ -144,7 +149,7 @@ test.each([
   ['mistake', 'noun', 'mɪˈsteɪk'],
   ['disease', 'noun', 'dɪˈziz'],
   ['portray', 'verb', 'pɔrˈtreɪ'],
-  ['impair', 'verb', 'ˌɪmˈpɛr'],
+  ['impair', 'verb', 'ɪmˈpɛr'],
   ['xqzzy', 'noun', null],
 ])('%s as a %s is said %s', (word, wordClass, ipa) => {
   expect(pronounce(word, wordClass)).toBe(ipa);

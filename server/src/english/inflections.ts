@@ -26,7 +26,6 @@ const ENDINGS: [Ending, WordClass, InflectionName][] = [
 
 const MISSING_FROM_LEMMATIZER = new Map<string, Inflection>([
   ['people', { base: 'person', wordClass: 'noun', name: 'plural' }],
-  ['women', { base: 'woman', wordClass: 'noun', name: 'plural' }],
   ['farther', { base: 'far', wordClass: 'adjective', name: 'comparative' }],
   ['farthest', { base: 'far', wordClass: 'adjective', name: 'superlative' }],
   ['furthest', { base: 'far', wordClass: 'adjective', name: 'superlative' }],
@@ -100,7 +99,12 @@ function irregularVerbName(word: string): InflectionName {
 function irregularInflections(word: string): Inflection[] {
   const found: Inflection[] = [
     { base: lemmatizer.verb(word), wordClass: 'verb', name: irregularVerbName(word) },
-    { base: lemmatizer.noun(word), wordClass: 'noun', name: 'plural' },
+    // The lemmatizer knows men, but not women or policemen.
+    {
+      base: word.endsWith('men') ? word.replace(/en$/, 'an') : lemmatizer.noun(word),
+      wordClass: 'noun',
+      name: 'plural',
+    },
     {
       base: lemmatizer.adjective(word),
       wordClass: 'adjective',

@@ -51,8 +51,11 @@ function partToIpa(part: string[], marksStress: boolean): string {
 
 /** One word of CMUdict's ARPAbet as IPA. No syllable reaches across `join`, where a compound's second part begins. */
 export function arpabetToIpa(arpabet: string, join: number | null = null): string {
-  // CMUdict gives a stray secondary stress to some final -y.
-  const phones = arpabet.replace(/(?<=1.*)IY2$/, 'IY0').split(' ');
+  // CMUdict gives a stray secondary stress to some final -y, and to the first syllable of words like "innate".
+  const phones = arpabet
+    .replace(/(?<=1.*)IY2$/, 'IY0')
+    .replace(/^IH2(?=\D+1)/, 'IH0')
+    .split(' ');
   const marksStress = phones.filter(isVowel).length > 1;
   const parts = join === null ? [phones] : [phones.slice(0, join), phones.slice(join)];
   return parts.map((part) => partToIpa(part, marksStress)).join('');
