@@ -31,6 +31,7 @@ const UNKNOWN: Omit<EnrichedWord, 'headword'> = {
 };
 const REMEMBERED_LOOKUPS = 30_000;
 const PREPARED_AT_ONCE = 50;
+const LONGEST_TURN_MS = 5;
 
 /** For rightly spelled words that no dictionary here defines, such as most idioms. */
 function blankEntry(key: string): Entry | null {
@@ -68,8 +69,15 @@ export class Enricher {
 
   async enrich(headwords: string[], fresh = false): Promise<EnrichedWord[]> {
     const lookups: Lookup[] = [];
+    let turnBegan = performance.now();
     for (const asked of headwords) {
-      lookups.push(this.lookups.get(asked) ?? (await this.lookUp(asked)));
+      const known = this.lookups.get(asked);
+      // The dictionary and the spelling search take up to a few milliseconds a word, which others need not wait for.
+      if (!known && performance.now() - turnBegan > LONGEST_TURN_MS) {
+        await yieldToRequests();
+        turnBegan = performance.now();
+      }
+      lookups.push(known ?? this.lookUp(asked));
     }
     const cardToWrite = ({ entry }: Lookup) =>
       entry && (fresh || entry.source !== 'library') ? entry.card : null;
@@ -91,21 +99,17 @@ export class Enricher {
         await delay(0, undefined, { ref: false });
       }
       if (!this.lookups.has(key)) {
-        encodeWord((await this.lookUp(key)).answer);
+        encodeWord(this.lookUp(key).answer);
       }
     }
   }
 
-  private async lookUp(asked: string): Promise<Lookup> {
+  private lookUp(asked: string): Lookup {
     const headword = normaliseHeadword(asked);
     if (headwordFault(headword) !== null) {
       return { headword, answer: { headword: asked, ...UNKNOWN }, entry: null };
     }
     const key = headwordKey(headword);
-    // The dictionary and the spelling search take up to a few milliseconds a word, which others need not wait for.
-    if (!this.library.has(key)) {
-      await yieldToRequests();
-    }
     const entry = findEntry(this.library, headword);
     const lookup: Lookup = entry
       ? {

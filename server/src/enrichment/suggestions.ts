@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { arpabetOf } from '../english/cmudict';
 import { possibleInflections } from '../english/inflections';
 import { isOffensive } from '../english/offensive';
 import { isSpelledRight } from '../english/spelling';
@@ -24,15 +25,20 @@ function singleEdits(word: string): string[] {
   return edits;
 }
 
-/** The text with its first misspelled word put right by one edit, in every way that gives a word. */
-function respellings(key: string): string[] {
+/** The text with its first misspelled word put right by one edit. */
+function respellings(library: Library, key: string): string[] {
   const wrong = key.split(/[ -]/).find((word) => !isSpelledRight(word));
   if (wrong === undefined || wrong.length > MAX_WORD_LENGTH) {
     return [];
   }
-  return singleEdits(wrong)
-    .filter((edit) => edit.length > 1 && isSpelledRight(edit))
-    .map((edit) => key.replace(wrong, edit));
+  const edits = singleEdits(wrong).filter((edit) => edit.length > 1);
+  // The spell checker is slow, so it sees all the hundreds of edits only where none is a familiar word.
+  const familiar = edits.filter(
+    (edit) => (library.has(edit) || arpabetOf(edit).length > 0) && isSpelledRight(edit),
+  );
+  return (familiar.length > 0 ? familiar : edits.filter(isSpelledRight)).map((edit) =>
+    key.replace(wrong, edit),
+  );
 }
 
 function nearbyHeadwords(library: Library, key: string): string[] {
@@ -50,7 +56,7 @@ export function suggestionsFor(library: Library, key: string): string[] {
   if (isSpelledRight(key)) {
     return [];
   }
-  const oneEditAway = new Set(respellings(key));
+  const oneEditAway = new Set(respellings(library, key));
   // Learners mostly swap letters, or mistake vowels and doubled consonants.
   const cost = (other: string) =>
     (oneEditAway.has(other) ? 1 : distance(key, other)) -

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import { extname } from 'node:path';
 
 import { PhotoError } from './photo-error';
@@ -23,6 +24,10 @@ export async function startReader(): Promise<Reader> {
     execArgv: EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
     serialization: 'advanced',
   });
+  // A photo takes seconds anyway, so it gives way to requests that take milliseconds.
+  if (child.pid) {
+    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  }
   const ended = new AbortController();
   const exited = new Promise((resolve) => child.on('exit', resolve).on('error', resolve)).then((cause) =>
     ended.abort(cause),
