@@ -5,29 +5,27 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { EXACT_TYPING, Field } from '@/components/ui/Field';
 import { goBack, Header } from '@/components/ui/Header';
-import { InlineForm } from '@/components/ui/InlineForm';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { Txt } from '@/components/ui/Txt';
 import { STAGE_NAMES } from '@/components/word/StageBadge';
 import { useListActions } from '@/hooks/use-lists';
 import { useStored } from '@/hooks/use-stored';
 import { loadList, type ListSummary } from '@/services/lists';
-import { addWord, type WordFilter } from '@/services/words';
+import type { WordFilter } from '@/services/words';
 
+import { AddWordForm } from './AddWordForm';
 import { CardProgress } from './CardProgress';
 import { ListWords } from './ListWords';
 import { RenameForm } from './RenameForm';
 
+const FORMS = { add: AddWordForm, rename: RenameForm };
+
 function ListDetail({ list }: { list: ListSummary }) {
-  const [form, setForm] = useState<'add' | 'rename' | null>(null);
-  const [search, setSearch] = useState('');
+  const [form, setForm] = useState<keyof typeof FORMS | null>(null);
   const [filter, setFilter] = useState<WordFilter>('all');
-  const [lastAdded, setLastAdded] = useState<string | null>(null);
   const { openMenu } = useListActions(list, () => setForm('rename'), goBack);
-  const closeForm = () => setForm(null);
+  const Form = form && FORMS[form];
 
   const unseen = list.words - list.learning - list.mastered;
   const filters: { value: WordFilter; label: string; count: number }[] = [
@@ -56,41 +54,10 @@ function ListDetail({ list }: { list: ListSummary }) {
         )
       }
     >
-      <View className="gap-1.5 px-4 pb-1 pt-3">
-        {form === 'rename' && <RenameForm list={list} onClose={closeForm} />}
-        {form === 'add' && (
-          <InlineForm
-            {...EXACT_TYPING}
-            label="New word"
-            placeholder="Word or phrase"
-            action="Add"
-            onSubmit={(text) => addWord(list.id, text).then(() => setLastAdded(text))}
-            onCancel={closeForm}
-          />
-        )}
-        {form === 'add' && lastAdded !== null && (
-          <Txt
-            kind="small"
-            tone="success"
-            role="status"
-          >{`Added “${lastAdded.trim()}” at the end of the list.`}</Txt>
-        )}
-        {!form && (
-          <Field
-            {...EXACT_TYPING}
-            bare
-            clearable
-            label="Search"
-            placeholder="Search this list"
-            value={search}
-            onChangeText={setSearch}
-          />
-        )}
-      </View>
       <ListWords
         listId={list.id}
         filter={filter}
-        search={form ? '' : search}
+        form={Form && <Form list={list} onClose={() => setForm(null)} />}
         header={
           <View className="gap-1 px-4 pb-2">
             <Choices name="Status" options={filters} value={filter} onChange={setFilter} />

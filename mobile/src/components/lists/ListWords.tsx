@@ -1,91 +1,77 @@
-import type { Word } from '@vocab/core/records';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type FlatList, type NativeScrollEvent } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { EXACT_TYPING, Field } from '@/components/ui/Field';
 import { Loaded } from '@/components/ui/Loaded';
-import { LongList } from '@/components/ui/LongList';
-import { WordRow } from '@/components/word/WordRow';
+import { SCREENFUL } from '@/components/ui/LongList';
 import { useStored } from '@/hooks/use-stored';
-import { useDeleteWord } from '@/hooks/use-word';
 import { loadListWords, type WordFilter } from '@/services/words';
 
-/** About a screenful, so that a search draws no more than can be seen. */
-const PAGE = 10;
+import { WordRows } from './WordRows';
 
 interface Props {
   listId: string;
   filter: WordFilter;
-  search: string;
+  /** Stands in place of the search field. */
+  form: ReactNode;
   header: ReactElement;
 }
 
-const DeletableWord = memo(function DeletableWord({ word }: { word: Word }) {
-  const remove = useDeleteWord();
-  return (
-    <View className="px-4 pb-2.5">
-      <WordRow
-        word={word}
-        action={<IconButton icon="trash" name={`Delete ${word.headword}`} onPress={() => remove.run(word)} />}
-      />
+/** Reads only as far down as the learner has scrolled. */
+export function ListWords({ listId, filter, form, header }: Props) {
+  const [typed, setTyped] = useState('');
+  const search = form ? '' : typed;
+  const view = `${filter} ${search}`;
+  const [scrolled, setScrolled] = useState<{ view: string; limit: number } | null>(null);
+  if (scrolled && scrolled.view !== view) {
+    setScrolled(null);
+  }
+  const limit = scrolled?.view === view ? scrolled.limit : SCREENFUL;
+  const found = useStored(['words', listId, view, limit], async () => ({
+    view,
+    limit,
+    words: await loadListWords(listId, filter, search, limit),
+  }));
+  const page = found.data;
+  const readMore = useCallback(() => {
+    if (page && page.words.length === page.limit) {
+      setScrolled({ view: page.view, limit: page.limit * 2 });
+    }
+  }, [page]);
+
+  const narrowed = filter !== 'all' || search !== '';
+  const empty = page?.words.length ? null : (
+    <View className="px-4">
+      <Loaded query={found}>
+        {() =>
+          narrowed ? (
+            <EmptyState title="No words match" text="Try another search or filter." />
+          ) : (
+            <EmptyState title="No words in this list" text="Tap + to add one." />
+          )
+        }
+      </Loaded>
     </View>
   );
-});
-
-// Rows hold no state, and giving a row another word is far quicker than building a new one.
-const keyByPlace = (_: Word, index: number) => String(index);
-const renderWord = ({ item }: { item: Word }) => <DeletableWord word={item} />;
-
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
-  contentOffset.y + 2 * layoutMeasurement.height >= contentSize.height;
-
-/** Reads only as far down as the learner has scrolled. */
-export function ListWords({ listId, filter, search, header }: Props) {
-  const view = `${filter} ${search}`;
-  const [scrolled, setScrolled] = useState({ view, limit: PAGE });
-  if (scrolled.view !== view) {
-    setScrolled({ view, limit: PAGE });
-  }
-  const limit = scrolled.view === view ? scrolled.limit : PAGE;
-  const words = useStored(['words', listId, view, limit], () => loadListWords(listId, filter, search, limit));
-  const narrowed = filter !== 'all' || search !== '';
-  // While it has rows, none of the list's props depends on the search, so a keystroke draws it only once.
-  const count = words.data?.length ?? 0;
-  const readMore = () => setScrolled((now) => (now.limit === count ? { ...now, limit: count * 2 } : now));
-
-  const list = useRef<FlatList<Word>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
   return (
-    <LongList
-      // A list that has been empty can stay stuck at its first rows, so it starts afresh.
-      key={String(count > 0)}
-      ref={list}
-      data={words.data}
-      initialNumToRender={PAGE}
-      keyExtractor={keyByPlace}
-      renderItem={renderWord}
-      ListHeaderComponent={header}
-      // `onEndReached` fills a tall window, but misses an end that is reached before its rows are drawn.
-      onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && readMore()}
-      onEndReachedThreshold={0}
-      onEndReached={readMore}
-      ListEmptyComponent={
-        count > 0 ? null : (
-          <View className="px-4">
-            <Loaded query={words}>
-              {() =>
-                narrowed ? (
-                  <EmptyState title="No words match" text="Try another search or filter." />
-                ) : (
-                  <EmptyState title="No words in this list" text="Tap + to add one." />
-                )
-              }
-            </Loaded>
-          </View>
-        )
-      }
-    />
+    <>
+      <View className="gap-1.5 px-4 pb-1 pt-3">
+        {form || (
+          <Field
+            {...EXACT_TYPING}
+            bare
+            clearable
+            label="Search"
+            placeholder="Search this list"
+            value={typed}
+            onChangeText={setTyped}
+          />
+        )}
+      </View>
+      {/* While there are rows, none of these props depends on what is typed, so a keystroke draws them only once. */}
+      <WordRows view={page?.view} words={page?.words} header={header} empty={empty} onNearEnd={readMore} />
+    </>
   );
 }
