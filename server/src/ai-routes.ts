@@ -1,4 +1,5 @@
 import { enrichRequestSchema, type Health, pronunciationRequestSchema } from '@vocab/core/api/ai';
+import { headwordFault } from '@vocab/core/headword';
 import { Hono } from 'hono';
 
 import type { Database } from './db/database';
@@ -37,7 +38,7 @@ export function createAiRoutes(settings: Settings, db: Database): AiRoutes {
   indexSounds();
 
   function cardIpa(word: string): string | null {
-    const entry = findEntry(library, word);
+    const entry = headwordFault(word) ? null : findEntry(library, word);
     return entry && cardFor(word, entry).phonetic;
   }
 

@@ -16,6 +16,9 @@ const lines = [
   ...['child', 'woman', 'gentleman', 'color', 'cafe', 'email', 'workout', 'saw', 'polar bear'].map((word) =>
     line(word, 'noun'),
   ),
+  line('heatwave', 'noun'),
+  line('the tip of the iceberg', 'phrase'),
+  line('legit', 'adjective'),
   line('aware', 'adjective'),
   line('give up', 'phrasal verb'),
   line("make up one's mind", 'phrase'),
@@ -60,8 +63,15 @@ describe('the library', () => {
     expect(await ask(headword)).toMatchObject({ source: 'library', form, phonetic });
   });
 
-  test('does not take "work out" for workout', async () => {
-    expect((await ask('work out')).source).toBe('dictionary');
+  test.each([
+    ['heat wave', 'another spelling of heatwave'],
+    ['tip of the iceberg', 'form of the tip of the iceberg'],
+  ])('%s reaches its card as %s', async (headword, form) => {
+    expect(await ask(headword)).toMatchObject({ source: 'library', form });
+  });
+
+  test.each(['work out', 'leg it'])('does not take "%s" for one word', async (headword) => {
+    expect((await ask(headword)).source).toBe('dictionary');
   });
 
   test('gives homophones for the sound shown, and spelling variants', async () => {

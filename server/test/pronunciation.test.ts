@@ -29,3 +29,9 @@ test('no sound is called missed on the strength of a word whose pronunciation is
   expect(compare('relaxant')).toEqual([]);
   expect(compare('relaxant, reluctant').map(({ ok }) => ok)).toEqual(Array(9).fill(true));
 });
+
+test("a phrase that was heard whole misses none of its card's weak forms", () => {
+  const cardIpa = (text) => (text === 'at once' ? '/ət ˈwʌns/' : null);
+  expect(missed('At once!', '/ət ˈwʌns/', cardIpa)).toEqual([]);
+  expect(missed('at one', '/ət ˈwʌns/', cardIpa)).toContain('s');
+});

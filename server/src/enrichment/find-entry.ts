@@ -37,8 +37,8 @@ function hasClass(card: LibraryCard, wordClass: WordClass | null): boolean {
 }
 
 /** Whether two headwords with the same letters are the same word, unlike "work out" and workout, or alot and "a lot". */
-function isVariant(text: string, headword: string): boolean {
-  const other = headwordKey(headword);
+function isVariant(text: string, card: LibraryCard): boolean {
+  const other = headwordKey(card.headword);
   if ([text, other].some((phrase) => wordsOf(phrase).some(isPlaceholder))) {
     return text.includes(' ') && other.includes(' ');
   }
@@ -46,7 +46,11 @@ function isVariant(text: string, headword: string): boolean {
     return true;
   }
   const isRunTogether = !/[ -]/.test(text) && other.includes(' ') && !isSpelledRight(text);
-  return !isRunTogether && !PARTICLE_AT_END.test(text) && !areDifferentWords(text, other);
+  // WordNet has "heat wave" and not heatwave, so there only the class can tell: "leg it" is not legit.
+  const fitsUnlisted =
+    wordnetClasses(other).size === 0 &&
+    [...wordnetClasses(text)].some((wordClass) => hasClass(card, wordClass));
+  return !isRunTogether && !PARTICLE_AT_END.test(text) && (fitsUnlisted || !areDifferentWords(text, other));
 }
 
 function fromLibrary(library: Library, headword: string, readings: Iterable<Reading>): Entry | null {
@@ -60,7 +64,7 @@ function fromLibrary(library: Library, headword: string, readings: Iterable<Read
     }
     const variant = library
       .cardsResembling(base)
-      .find((found) => hasClass(found, wordClass) && isVariant(base, found.headword));
+      .find((found) => hasClass(found, wordClass) && isVariant(base, found));
     if (variant) {
       const isRespelled = wordsOf(base).join('') === wordsOf(variant.headword).join('');
       const variation: Reading = isRespelled

@@ -22,7 +22,7 @@ const MIN_PLAIN_VERB_LENGTH = 6;
 
 const ownSenses = (text: string) => wordnetSenses(text).filter(({ synset }) => synset.words.includes(text));
 
-/** Whether WordNet holds both, with no meaning in common: setup and set up, "to date" and date. */
+/** Whether WordNet holds the text, with no meaning that the other shares: setup and set up, "to date" and date. */
 export function areDifferentWords(text: string, other: string): boolean {
   const senses = ownSenses(text);
   const others = wordnetSenses(other);
@@ -104,6 +104,7 @@ function patternCores(text: string): [core: string, wordClass: WordClass | null]
     [bare.replace(/^(an?|the) /, ''), 'noun'],
     [bare.replace(/^(to )?be /, ''), null],
     [`be ${bare}`, null],
+    [`the ${bare}`, null],
   ];
 }
 

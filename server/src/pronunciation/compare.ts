@@ -27,6 +27,11 @@ export function comparePronunciation(
   cardIpa: (word: string) => string | null,
 ): Phoneme[] {
   const expected = phonemesOf(phonetic);
+  // A phrase's card has weak forms that its words lack on their own: "at once" begins with ə.
+  const asOneCard = alignPhonemes(expected, phonemesOf(cardIpa(wordsOf(transcript).join(' ')) ?? ''));
+  if (asOneCard.every(({ ok }) => ok)) {
+    return asOneCard;
+  }
   const choices = wordsOf(transcript).map((word) => soundsOf(word, cardIpa));
   const heard = choices.map((sounds) => sounds[0] ?? []);
   const matched = (words: string[][]) => alignPhonemes(expected, words.flat()).filter(({ ok }) => ok).length;

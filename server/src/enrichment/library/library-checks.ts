@@ -42,6 +42,9 @@ function entryFaults({ headword, ipa }: LibraryCard): string[] {
   if (broken || headword !== normaliseHeadword(headword)) {
     return [`headword: ${HEADWORD_FAULT_TEXT[broken ?? 'characters']}`];
   }
+  if (headword.includes(' ') && !ipa?.includes('ˈ')) {
+    return ['IPA: a phrase must give its own, with its main stress'];
+  }
   if (ipa === null) {
     return pronounce(headword, null) === null ? ['IPA: not in CMUdict, so the card must give its own'] : [];
   }
