@@ -5,8 +5,9 @@ import { convertIcsCalendar } from 'ts-ics';
 
 import { download, onboard, openOnDay, tap } from './learner.js';
 
-async function downloadEvent(page) {
+async function downloadEvent(page, time) {
   await tap(page, 'Reminders and calendar');
+  await expect(page.getByText(`Every day at ${time}`)).toBeVisible();
   const text = readFileSync(await download(page, 'Download the daily event'), 'utf8');
   const { events } = convertIcsCalendar(undefined, text);
   expect(events).toHaveLength(1);
@@ -17,7 +18,7 @@ test('check 9: calendar sync, as a file', async ({ page }) => {
   await onboard(page);
   await openOnDay(page, 0);
   await page.goto('/settings');
-  const first = await downloadEvent(page);
+  const first = await downloadEvent(page, '19:00');
   expect(first.text).toContain('DTSTART:20270325T190000\r\n');
   expect(first.event).toMatchObject({
     summary: 'Review your words',
@@ -30,7 +31,7 @@ test('check 9: calendar sync, as a file', async ({ page }) => {
   await openOnDay(page, 1);
   await page.goto('/settings');
   await page.getByLabel('Reminder time').fill('07:30');
-  const second = await downloadEvent(page);
+  const second = await downloadEvent(page, '07:30');
   expect(second.text).toContain('DTSTART:20270326T073000\r\n');
   expect(second.event.uid).toBe(first.event.uid);
   expect(second.event.sequence).toBeGreaterThan(first.event.sequence);
