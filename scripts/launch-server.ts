@@ -26,7 +26,10 @@ export async function launchServer(settings: Record<string, string>, command = [
       if (index >= 0) {
         return printed.splice(index, 1).join().slice(start.length);
       }
-      await Promise.race([once(lines, 'line'), exited.then(() => Promise.reject(new Error('The server ended.')))]);
+      await Promise.race([
+        once(lines, 'line'),
+        exited.then(() => Promise.reject(new Error('The server ended.'))),
+      ]);
     }
   }
 

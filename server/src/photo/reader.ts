@@ -26,7 +26,7 @@ export async function startReader(): Promise<Reader> {
   });
   // A photo takes seconds anyway, so it gives way to requests that take milliseconds.
   if (child.pid) {
-    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   }
   const ended = new AbortController();
   const exited = new Promise((resolve) => child.on('exit', resolve).on('error', resolve)).then((cause) =>
