@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { haptic } from '@/device/haptics';
+import { WIDEST_PAGE } from '@/styles/layout';
 
 import { useColours, useScheme } from './use-colours';
 
@@ -44,7 +45,7 @@ export function useSheet() {
             borderTopRightRadius: 16,
             paddingBottom: bottom,
             width: '100%',
-            maxWidth: 480,
+            maxWidth: WIDEST_PAGE,
             alignSelf: 'center',
           },
           separatorStyle: { backgroundColor: colours.rule },

@@ -2,6 +2,7 @@ import type { Word } from '@vocab/core/records';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
+import { WIDEST_PAGE } from '@/styles/layout';
 
 import { Phonetic } from './Phonetic';
 import { PlayButton } from './PlayButton';
@@ -9,8 +10,6 @@ import { PlayButton } from './PlayButton';
 const SIZE = { usual: 34, least: 18, most: 50 };
 /** Of a bold word of wide letters, such as "accommodate", as a share of the font size. */
 const LETTER_WIDTH = 0.64;
-/** A browser's column is no wider than this. */
-const WIDEST_PAGE = 480;
 const MARGINS = 64;
 
 /** The size that the learner asked for, or less where a word would break across lines and look misspelt. */
