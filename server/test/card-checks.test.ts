@@ -111,3 +111,13 @@ describe('a card file', () => {
     expect(faults(...lines)).toHaveLength(4);
   });
 });
+
+test.each([
+  ['', 1],
+  [' | tɝn ʌp', 1],
+  [' | ˌtɝn ˈʌp', 0],
+])('a phrase whose card ends in %j has %i faults of IPA', (ending, count) => {
+  const line = `turn up | (phrasal verb) to arrive | He turned up an hour late. | - | - | - | -${ending}`;
+  const faults = libraryFaults([{ path: 'x.txt', lines: [line] }]);
+  expect(faults.filter(({ message }) => message.startsWith('IPA'))).toHaveLength(count);
+});
